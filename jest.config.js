@@ -1,0 +1,4 @@
+module.exports = {
+  projects: ['<rootDir>/packages/domain', '<rootDir>/backend'],
+  testTimeout: 30_000,
+}
