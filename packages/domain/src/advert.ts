@@ -1,0 +1,6 @@
+export interface Advert {
+  id: string
+  sponsorName: string
+  headline: string
+  linkUrl: string
+}

@@ -1,0 +1,54 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js'
+import { z } from 'zod'
+
+export const CONTACT_METHODS = ['email', 'phone', 'message'] as const
+export type ContactMethod = (typeof CONTACT_METHODS)[number]
+
+export interface Contact {
+  contactMethod: ContactMethod
+  /** An e-mail address, or a telephone number in E.164 form. */
+  contactValue: string
+}
+
+const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.'
+const PHONE_MESSAGE = 'Enter a phone number, like 07700 900123.'
+
+const UK_PREFIX = '+44'
+const UK_NUMBER_PATTERN = /^\+44(\d{10}|[18]\d{8})$/
+const UK_MOBILE_PATTERN = /^\+447([1-57-9]\d{2}|624)\d{6}$/
+
+const URL_SCHEMES: Record<ContactMethod, string> = { email: 'mailto', phone: 'tel', message: 'sms' }
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .pipe(z.email(EMAIL_MESSAGE))
+
+const parseE164Number = (text: string): string | null => {
+  const phoneNumber = parsePhoneNumberFromString(text, 'GB')
+  // isValid() depends on allocation tables that go out of date, so only the length is checked.
+  return phoneNumber?.isPossible() && !phoneNumber.ext ? phoneNumber.number : null
+}
+
+export const phoneNumberSchema = z
+  .string(PHONE_MESSAGE)
+  .transform(parseE164Number)
+  .pipe(z.string(PHONE_MESSAGE))
+  .refine((number) => !number.startsWith(UK_PREFIX) || UK_NUMBER_PATTERN.test(number), PHONE_MESSAGE)
+
+export const mobileNumberSchema = phoneNumberSchema.refine(
+  (number) => !number.startsWith(UK_PREFIX) || UK_MOBILE_PATTERN.test(number),
+  'Text messages need a mobile number, like 07700 900123.',
+)
+
+/** Builds the `mailto:`, `tel:` or `sms:` URL for a validated contact. */
+export const buildContactUrl = ({ contactMethod, contactValue }: Contact): string =>
+  `${URL_SCHEMES[contactMethod]}:${contactValue}`
+
+/** Formats a contact for display, with UK numbers in national form. */
+export const formatContact = ({ contactMethod, contactValue }: Contact): string => {
+  const phoneNumber = contactMethod === 'email' ? undefined : parsePhoneNumberFromString(contactValue)
+  return phoneNumber?.format(contactValue.startsWith(UK_PREFIX) ? 'NATIONAL' : 'INTERNATIONAL') ?? contactValue
+}
