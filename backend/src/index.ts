@@ -1,0 +1,17 @@
+import dotenv from 'dotenv'
+import { parseConfig } from './config/env.config'
+import { createContext } from './context'
+import { startServer } from './server'
+import { describeError } from './utils/errors'
+
+const runProductionServer = async (): Promise<void> => {
+  dotenv.config({ quiet: true })
+  const server = await startServer(createContext(parseConfig(process.env)))
+  process.once('SIGINT', server.stop)
+  process.once('SIGTERM', server.stop)
+}
+
+runProductionServer().catch((error: unknown) => {
+  console.error(`Start-up failed: ${describeError(error)}`)
+  process.exit(1)
+})

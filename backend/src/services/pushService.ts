@@ -1,0 +1,73 @@
+import type { PushTokenInput, StoredPushMessage } from '@teledial/domain'
+import { and, eq, gt, isNull, ne, not, or } from 'drizzle-orm'
+import type { AppContext } from '../context'
+import { profiles } from '../models/Profile'
+import { pushMessages } from '../models/PushMessage'
+import { pushTokens } from '../models/PushToken'
+import { requireFirstRow } from '../utils/HttpError'
+import { NOW, subtractFromNow } from '../utils/sqlTime'
+import { isInEventAudience, isInListingAudience } from './pushAudience'
+import type { Member } from './sessionService'
+
+const MESSAGE_LIFETIME_DAYS = 7
+
+const isMessageUnexpired = gt(pushMessages.createdAt, subtractFromNow(MESSAGE_LIFETIME_DAYS, 'days'))
+
+/** Makes `token` the session's only push token, moving it from any other session. */
+export const registerPushToken = (
+  { db }: AppContext,
+  { sessionId, profileId }: Member,
+  { token, platform }: PushTokenInput,
+): Promise<void> =>
+  db.transaction(async (tx) => {
+    const isReplacedToken = and(eq(pushTokens.sessionId, sessionId), ne(pushTokens.token, token))
+    // Deleting another member's registration also discards the messages queued for that member.
+    const isOtherMembersToken = and(eq(pushTokens.token, token), ne(pushTokens.profileId, profileId))
+    await tx.delete(pushTokens).where(or(isReplacedToken, isOtherMembersToken))
+
+    const registration = { sessionId, profileId, platform, updatedAt: NOW }
+    await tx
+      .insert(pushTokens)
+      .values({ ...registration, token })
+      .onConflictDoUpdate({ target: pushTokens.token, set: registration })
+  })
+
+/** Lists the session's unacknowledged messages whose audience still includes the member. */
+export const listPendingMessages = ({ db }: AppContext, sessionId: string): Promise<StoredPushMessage[]> =>
+  db
+    .select({ id: pushMessages.id, title: pushMessages.title, body: pushMessages.body, data: pushMessages.data })
+    .from(pushMessages)
+    .innerJoin(pushTokens, eq(pushTokens.id, pushMessages.pushTokenId))
+    .innerJoin(profiles, eq(profiles.id, pushTokens.profileId))
+    .where(
+      and(
+        eq(pushTokens.sessionId, sessionId),
+        isNull(pushMessages.acknowledgedAt),
+        isMessageUnexpired,
+        or(isInEventAudience(pushMessages.subjectId), isInListingAudience(pushMessages.subjectId)),
+      ),
+    )
+    .orderBy(pushMessages.createdAt)
+
+/** Records that the session's device has shown the message. */
+export const acknowledgeMessage = async ({ db }: AppContext, sessionId: string, messageId: string): Promise<void> => {
+  requireFirstRow(
+    await db
+      .update(pushMessages)
+      .set({ acknowledgedAt: NOW })
+      .from(pushTokens)
+      .where(
+        and(
+          eq(pushMessages.id, messageId),
+          eq(pushMessages.pushTokenId, pushTokens.id),
+          eq(pushTokens.sessionId, sessionId),
+        ),
+      )
+      .returning({ id: pushMessages.id }),
+  )
+}
+
+/** Deletes the messages that are too old to deliver. */
+export const deleteExpiredMessages = async ({ db }: AppContext): Promise<void> => {
+  await db.delete(pushMessages).where(not(isMessageUnexpired))
+}

@@ -1,0 +1,25 @@
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import { runMigrations } from 'graphile-worker'
+import type { AppContext } from '../context'
+import { MIGRATIONS_DIRECTORY } from '../paths'
+import { describeError } from '../utils/errors'
+import { createWorkerLogger } from '../utils/jobQueue'
+import { seedCatalogue } from './seedCatalogue'
+
+const SETUP_LOCK_ID = 928
+
+/** Migrates and seeds the database under an advisory lock, so that several servers can start at once. */
+export const prepareDatabase = async ({ db, logger }: Pick<AppContext, 'db' | 'logger'>): Promise<void> => {
+  const lockClient = await db.$client.connect().catch((error: unknown) => {
+    throw new Error(`Cannot connect to the database at DATABASE_URL: ${describeError(error)}`)
+  })
+  try {
+    await lockClient.query('select pg_advisory_lock($1)', [SETUP_LOCK_ID])
+    await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY })
+    await runMigrations({ pgPool: db.$client, logger: createWorkerLogger(logger) })
+    await seedCatalogue(db)
+  } finally {
+    // Destroying the connection releases its advisory lock.
+    lockClient.release(true)
+  }
+}
