@@ -43,7 +43,7 @@ export interface OwnCar extends Omit<CarDetail, 'performanceRecord' | 'owner'> {
 export const mileageSchema = createIntegerSchema({
   min: 0,
   max: MAX_MILEAGE,
-  unitPattern: /mi(les?)?\s*$/i,
+  unitPattern: /mi(les?)?\.?$/i,
   formatMessage: 'Enter the mileage in whole miles, like 86,500.',
   rangeMessage: `Enter a mileage from 0 to ${formatNumber(MAX_MILEAGE)}.`,
 })

@@ -1,4 +1,5 @@
 import { createIntegerSchema, type IntegerSchema } from './numberFields'
+import { normalizeTypedCode } from './typedText'
 
 export const TRANSMISSIONS = ['manual', 'auto'] as const
 export type Transmission = (typeof TRANSMISSIONS)[number]
@@ -119,10 +120,21 @@ export const findPerformanceRecord = (
   return matches.sort(compareSpecificity)[0] ?? null
 }
 
-const normalizeModelName = (name: string): string => name.toLowerCase().replace(/[\s.()-]/g, '')
+// A decimal point is the only punctuation that is kept.
+const normalizeModelName = (name: string): string =>
+  normalizeTypedCode(name)
+    .toLowerCase()
+    .replace(/[()]|\.(?!\d)/g, '')
 
 /** Filters models by name, ignoring case, spaces, punctuation and the word "Porsche". */
 export const searchModels = <Item extends { name: string }>(models: Item[], searchText: string): Item[] => {
   const searchTerm = normalizeModelName(searchText).replace('porsche', '')
-  return models.filter((model) => normalizeModelName(model.name).includes(searchTerm))
+  if (searchTerm === '') {
+    return models
+  }
+
+  const matches = models.filter((model) => normalizeModelName(model.name).includes(searchTerm))
+  // "S4" also matches the start of "S 4.7", so a match that ends at a decimal point counts only if no other exists.
+  const preferredMatches = matches.filter((model) => !normalizeModelName(model.name).includes(`${searchTerm}.`))
+  return preferredMatches.length > 0 ? preferredMatches : matches
 }

@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js'
 import { z } from 'zod'
+import { normalizeTypedCode, normalizeTypedValue } from './typedText'
 
 export const CONTACT_METHODS = ['email', 'phone', 'message'] as const
 export type ContactMethod = (typeof CONTACT_METHODS)[number]
@@ -14,20 +15,25 @@ const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.'
 const PHONE_MESSAGE = 'Enter a phone number, like 07700 900123.'
 
 const UK_PREFIX = '+44'
-const UK_NUMBER_PATTERN = /^\+44(\d{10}|[18]\d{8})$/
+// Ten digits, or nine for 0800 numbers and some 01 areas, but never the 011x and 01x1 cities.
+const UK_NUMBER_PATTERN = /^\+44([1-357-9]\d{9}|(1[2-9][02-9]|800)\d{6})$/
 const UK_MOBILE_PATTERN = /^\+447([1-57-9]\d{2}|624)\d{6}$/
 
 const URL_SCHEMES: Record<ContactMethod, string> = { email: 'mailto', phone: 'tel', message: 'sms' }
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
-  .trim()
+  .overwrite(normalizeTypedValue)
+  // A phone's keyboard may type the apostrophe of o'neil@example.com as a curly one.
+  .overwrite((email) => email.replace(/’/g, "'"))
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
   .pipe(z.email(EMAIL_MESSAGE))
 
 const parseE164Number = (text: string): string | null => {
-  const phoneNumber = parsePhoneNumberFromString(text, 'GB')
+  const digits = normalizeTypedCode(text).replace(/[()]/g, '')
+  // Extraction would drop a mistyped last character and accept the shorter number.
+  const phoneNumber = parsePhoneNumberFromString(digits, { defaultCountry: 'GB', extract: false })
   // isValid() depends on allocation tables that go out of date, so only the length is checked.
   return phoneNumber?.isPossible() && !phoneNumber.ext ? phoneNumber.number : null
 }
@@ -36,7 +42,10 @@ export const phoneNumberSchema = z
   .string(PHONE_MESSAGE)
   .transform(parseE164Number)
   .pipe(z.string(PHONE_MESSAGE))
-  .refine((number) => !number.startsWith(UK_PREFIX) || UK_NUMBER_PATTERN.test(number), PHONE_MESSAGE)
+  .refine((number) => !number.startsWith(UK_PREFIX) || UK_NUMBER_PATTERN.test(number), {
+    error: PHONE_MESSAGE,
+    abort: true,
+  })
 
 export const mobileNumberSchema = phoneNumberSchema.refine(
   (number) => !number.startsWith(UK_PREFIX) || UK_MOBILE_PATTERN.test(number),

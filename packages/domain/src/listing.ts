@@ -3,6 +3,7 @@ import { type Contact, emailSchema, mobileNumberSchema, phoneNumberSchema } from
 import { formatPounds } from './format'
 import { createIntegerSchema, POUND_SIGN_PATTERN } from './numberFields'
 import { createNotesSchema, createTextSchema } from './textFields'
+import { normalizeTypedValue } from './typedText'
 
 export const LISTING_STATUSES = ['draft', 'active', 'sold', 'withdrawn', 'hidden'] as const
 export type ListingStatus = (typeof LISTING_STATUSES)[number]
@@ -23,7 +24,7 @@ export interface Listing extends Contact {
   endsAt: string | null
 }
 
-const FULL_POSTCODE_PATTERN = /\b[a-z]{1,2}\d[a-z\d]?[ -]?\d[a-z]{2}\b/i
+const FULL_POSTCODE_PATTERN = /\b[a-z]{1,2}\d[a-z\d]?[ ,.-]*\d[a-z]{2}\b/i
 
 export const priceSchema = createIntegerSchema({
   min: MIN_PRICE_GBP,
@@ -36,7 +37,7 @@ export const priceSchema = createIntegerSchema({
 const listingFieldsSchema = z.object({
   priceGbp: priceSchema,
   locationArea: createTextSchema({ minLength: 2, maxLength: 60, requiredMessage: 'Enter a town or county.' }).refine(
-    (locationArea) => !FULL_POSTCODE_PATTERN.test(locationArea),
+    (locationArea) => !FULL_POSTCODE_PATTERN.test(normalizeTypedValue(locationArea)),
     'A full postcode shows where the car is kept. Enter a town or county.',
   ),
   description: createNotesSchema(MAX_LISTING_DESCRIPTION_LENGTH),

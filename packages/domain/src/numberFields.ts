@@ -1,14 +1,17 @@
 import { z } from 'zod'
+import { normalizeTypedValue } from './typedText'
 
 // Digits, optionally grouped in threes, and at most two decimals. "25.000" is ambiguous, so it does not match.
-const TYPED_NUMBER_PATTERN = /^-?(\d+|\d{1,3}([,\s]\d{3})+)(\.\d{1,2})?$/
+const TYPED_NUMBER_PATTERN = /^-?(\d*|[1-9]\d{0,2}([,\s]\s*\d{3})+)(\.\d{0,2})?$/
 
-export const POUND_SIGN_PATTERN = /£\s*/
+// Only before or after the digits, so that "12£50" is not read as 1250.
+export const POUND_SIGN_PATTERN = /(?<=^-?)£\s*|£$/
 
 /** Parses a number as people type it, ignoring `unitPattern`; returns NaN when the text is not one. */
 export const parseTypedNumber = (text: string, unitPattern?: RegExp): number => {
-  const digits = (unitPattern ? text.replace(unitPattern, '') : text).normalize('NFKC').trim()
-  return TYPED_NUMBER_PATTERN.test(digits) ? Number(digits.replace(/[,\s]/g, '')) : NaN
+  const value = normalizeTypedValue(text)
+  const digits = unitPattern ? value.replace(unitPattern, '').trim() : value
+  return TYPED_NUMBER_PATTERN.test(digits) ? parseFloat(digits.replace(/[,\s]/g, '')) : NaN
 }
 
 interface IntegerOptions {

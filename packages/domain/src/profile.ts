@@ -38,7 +38,9 @@ const regionSchema = createTextSchema({ maxLength: 60 })
   .nullable()
   .transform((region) => region || null)
 
-const termsAcceptedSchema = z.boolean().refine((isAccepted) => isAccepted, 'Accept the terms to continue.')
+const TERMS_MESSAGE = 'Accept the terms to continue.'
+
+const termsAcceptedSchema = z.boolean(TERMS_MESSAGE).refine((isAccepted) => isAccepted, TERMS_MESSAGE)
 
 export const profileDetailsSchema = z.object({ displayName: displayNameSchema, region: regionSchema })
 

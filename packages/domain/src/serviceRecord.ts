@@ -54,7 +54,7 @@ const costPenceSchema = z
 
 export const serviceRecordInputSchema = z.object({
   serviceDate: z.iso
-    .date('Choose the date of the work.')
+    .date({ error: 'Choose the date of the work.', abort: true })
     .refine((date) => date <= getUkDate(), 'The date can’t be in the future.')
     .refine((date) => date >= EARLIEST_SERVICE_DATE, 'The date can’t be before the first 928 was built, in 1977.'),
   workTypes: z
@@ -73,7 +73,7 @@ export type ServiceRecordInput = z.output<typeof serviceRecordInputSchema>
 export const serviceRecordFormSchema = serviceRecordInputSchema.extend({
   costPence: makeOptional(
     z
-      .string()
+      .string(COST_FORMAT_MESSAGE)
       .transform((pounds) => Math.round(parseTypedNumber(pounds, POUND_SIGN_PATTERN) * 100))
       .pipe(costPenceSchema),
   ),

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { formatNumber } from './format'
+import { normalizeTypedValue, removeInvisibleCharacters } from './typedText'
 
 // PostgreSQL's char_length counts code points, whereas String.length counts UTF-16 code units.
 const countCodePoints = (text: string): number => [...text].length
@@ -8,6 +9,9 @@ const collapseWhitespace = (text: string): string => text.replace(/\s+/g, ' ')
 
 const normalizeLineEndings = (text: string): string => text.replace(/\r\n?/g, '\n')
 
+const isBlank = (value: unknown): boolean =>
+  value === undefined || (typeof value === 'string' && normalizeTypedValue(value) === '')
+
 interface TextOptions {
   minLength?: number
   maxLength: number
@@ -15,7 +19,7 @@ interface TextOptions {
   requiredMessage?: string
 }
 
-/** Creates a schema that trims text, normalizes its whitespace and checks its length. */
+/** Creates a schema that trims text, removes invisible characters, normalizes whitespace and checks the length. */
 export const createTextSchema = ({
   minLength = 0,
   maxLength,
@@ -24,14 +28,13 @@ export const createTextSchema = ({
 }: TextOptions): z.ZodString =>
   z
     .string(requiredMessage)
+    .overwrite((text) => (isBlank(text) ? '' : removeInvisibleCharacters(text)))
     .normalize()
     .trim()
     .overwrite(isMultiline ? normalizeLineEndings : collapseWhitespace)
     .refine((text) => !text.includes('\0'), 'This contains a hidden character that can’t be saved. Type it again.')
     .refine((text) => countCodePoints(text) >= minLength, requiredMessage)
     .refine((text) => countCodePoints(text) <= maxLength, `Use ${formatNumber(maxLength)} characters or fewer.`)
-
-const isBlank = (value: unknown): boolean => value === undefined || (typeof value === 'string' && value.trim() === '')
 
 /** Wraps `schema` so that an absent, null or blank value parses as null. */
 export const makeOptional = <Output, Input>(

@@ -1,4 +1,4 @@
-// The North American check digit of 49 CFR 565.15. A character's value is its index here, modulo 10.
+// A character's value is its index in this string, modulo 10; the dots are padding.
 const CHARACTERS_BY_VALUE = '0123456789.ABCDEFGH..JKLMN.P.R..STUVWXYZ'
 const POSITION_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2]
 const CHECK_DIGITS = '0123456789X'

@@ -11,6 +11,11 @@ export const ENGINE_OFF_SECTIONS: ChecklistSectionDefinition[] = [
         reason: 'The number ties the paperwork to the car in front of you, and gives its true model year.',
       },
       {
+        id: 'optionLabel',
+        title: 'The option label matches the advert',
+        reason: 'The chassis number doesn’t record options or special editions, so the label is your evidence.',
+      },
+      {
         id: 'serviceInvoices',
         title: 'Invoices back up the service book',
         reason: 'Stamps alone prove little. Dampers, brake hoses and engine mounts are often skipped.',
