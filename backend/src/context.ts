@@ -1,5 +1,6 @@
 import type { Logger } from 'winston'
 import type { Config } from './config/env.config'
+import { type ArticleSource, createArticleSource } from './gateways/articleSource'
 import { createSmtpMailGateway, type MailGateway } from './gateways/mailGateway'
 import { createDiskPhotoStorage, type PhotoStorage } from './gateways/photoStorage'
 import { createPollingPushGateway, type PushGateway } from './gateways/pushGateway'
@@ -12,6 +13,8 @@ export interface AppContext {
   config: Config
   logger: Logger
   db: Database
+  /** Null when no club site is configured. */
+  articleSource: ArticleSource | null
   mailGateway: MailGateway
   photoStorage: PhotoStorage
   pushGateway: PushGateway
@@ -25,6 +28,7 @@ export const createContext = (config: Config, logger: Logger = createLogger()): 
     config,
     logger,
     db,
+    articleSource: createArticleSource(config),
     mailGateway: createSmtpMailGateway(config.SMTP_URL, config.MAIL_FROM),
     photoStorage: createDiskPhotoStorage(config.MEDIA_DIRECTORY),
     pushGateway: createPollingPushGateway(db),

@@ -6,6 +6,7 @@ import { createApp } from './app'
 import type { AppContext } from './context'
 import { startJobRunner } from './jobs/jobRunner'
 import { prepareDatabase } from './setup/prepareDatabase'
+import { enqueueJob } from './utils/jobQueue'
 
 const SHUTDOWN_TIMEOUT_MS = 8000
 
@@ -21,7 +22,7 @@ const closeHttpServer = async (httpServer: Server): Promise<void> => {
   clearTimeout(timeout)
 }
 
-/** Prepares the database, serves `app` and runs the job queue. */
+/** Prepares the database, enqueues an article sync, serves `app` and runs the job queue. */
 export const startServer = async (
   context: AppContext,
   app: RequestListener = createApp(context),
@@ -29,6 +30,7 @@ export const startServer = async (
   const { config, db, logger } = context
   await mkdir(config.MEDIA_DIRECTORY, { recursive: true })
   await prepareDatabase(context)
+  await enqueueJob(db, 'syncArticles')
 
   const httpServer = createServer(app)
   await once(httpServer.listen(config.PORT, config.HOST), 'listening')

@@ -1,6 +1,7 @@
 import type { AppContext } from '../context'
 import * as accountService from '../services/accountService'
 import * as announcementService from '../services/announcementService'
+import * as articleSyncService from '../services/articleSyncService'
 import * as listingExpiryService from '../services/listingExpiryService'
 import * as reportService from '../services/reportService'
 import * as uploadService from '../services/uploadService'
@@ -21,6 +22,7 @@ export const JOB_DEFINITIONS: Record<string, JobDefinition> = {
   notifyNewEvents: { schedule: '* * * * *', runJob: announcementService.notifyNewEvents },
   notifyNewListings: { schedule: '* * * * *', runJob: announcementService.notifyNewListings },
   mailNewReports: { schedule: '*/10 * * * *', runJob: reportService.mailNewReports },
+  syncArticles: { schedule: '5 * * * *', runJob: articleSyncService.syncArticles },
   expireListings: { schedule: '15 * * * *', runJob: listingExpiryService.expireListings },
   mailExpiryReminders: { schedule: '20 * * * *', runJob: listingExpiryService.mailExpiryReminders },
   deleteUnattachedUploads: { schedule: '35 * * * *', runJob: uploadService.deleteUnattachedUploads },

@@ -4,6 +4,7 @@ import type { AppContext } from '../context'
 import { MIGRATIONS_DIRECTORY } from '../paths'
 import { describeError } from '../utils/errors'
 import { createWorkerLogger } from '../utils/jobQueue'
+import { seedArticles } from './seedArticles'
 import { seedCatalogue } from './seedCatalogue'
 
 const SETUP_LOCK_ID = 928
@@ -18,6 +19,7 @@ export const prepareDatabase = async ({ db, logger }: Pick<AppContext, 'db' | 'l
     await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY })
     await runMigrations({ pgPool: db.$client, logger: createWorkerLogger(logger) })
     await seedCatalogue(db)
+    await seedArticles(db)
   } finally {
     // Destroying the connection releases its advisory lock.
     lockClient.release(true)
