@@ -1,0 +1,55 @@
+import { eq } from 'drizzle-orm'
+import { context } from './testServer'
+
+const LOCK_WAIT_TIMEOUT_MS = 20_000
+const BLOCKED_SESSIONS_QUERY =
+  "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'"
+
+/** Runs one SQL statement and returns its rows. */
+export const runSql = async (statement, values = []) => (await context.db.$client.query(statement, values)).rows
+
+/** Reads the row of `table` with the primary key `id`. */
+export const findRow = async (table, id) => (await context.db.select().from(table).where(eq(table.id, id)))[0]
+
+/** Inserts a row into `table` and returns it. */
+export const insertRow = async (table, values) => (await context.db.insert(table).values(values).returning())[0]
+
+/** Changes a row directly, as an editor in the console or the passage of time would. */
+export const updateRow = (table, id, changes) => context.db.update(table).set(changes).where(eq(table.id, id))
+
+/** Lists the application and job queue tables that have `text` anywhere in a row. */
+export const listTablesContaining = async (text) => {
+  const tables = await runSql(`
+    select format('%I.%I', schemaname, tablename) as name
+    from pg_tables where schemaname in ('public', 'graphile_worker') order by name`)
+  const tableNames = []
+  for (const { name } of tables) {
+    const rows = await runSql(`select from ${name} as entry where strpos(entry::text, $1) > 0`, [text])
+    if (rows.length > 0) {
+      tableNames.push(name)
+    }
+  }
+  return tableNames
+}
+
+const waitUntilBlocked = async (expectedCount) => {
+  const deadline = Date.now() + LOCK_WAIT_TIMEOUT_MS
+  while ((await runSql(BLOCKED_SESSIONS_QUERY)).length < expectedCount) {
+    if (Date.now() > deadline) {
+      throw new Error(`Too few sessions are waiting for a lock: expectedCount=${expectedCount}`)
+    }
+  }
+}
+
+/** Forces a race: runs `statement` in a transaction, and commits once each of `requests` in turn waits for a lock. */
+export const sendBehindLock = async (statement, requests) => {
+  const pendingResponses = []
+  await context.db.transaction(async (tx) => {
+    await tx.execute(statement)
+    for (const request of requests) {
+      pendingResponses.push(Promise.resolve(request))
+      await waitUntilBlocked(pendingResponses.length)
+    }
+  })
+  return Promise.all(pendingResponses)
+}
