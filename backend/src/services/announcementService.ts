@@ -31,7 +31,7 @@ export const notifyNewEvents = async (context: AppContext): Promise<void> => {
     .where(and(eventService.isEventUpcoming, isNull(events.announcedAt)))
 
   for (const { id, title, town, startsAt } of newEvents) {
-    await deliverOnce(context, events.announcedAt, id, () =>
+    await deliverOnce(context, { deliveredAtColumn: events.announcedAt, rowId: id }, () =>
       sendToAudience(context, isInEventAudience(id), {
         title: translateText('push.newEventTitle'),
         body: translateText('push.newEventBody', { date: formatUkDate(startsAt), title, town }),
@@ -51,7 +51,7 @@ export const notifyNewListings = async (context: AppContext): Promise<void> => {
     .where(isNull(listings.announcedAt))
 
   for (const { listing, ...car } of newListings) {
-    await deliverOnce(context, listings.announcedAt, listing.id, () =>
+    await deliverOnce(context, { deliveredAtColumn: listings.announcedAt, rowId: listing.id }, () =>
       sendToAudience(context, isInListingAudience(listing.id), {
         title: translateText('push.newListingTitle'),
         body: translateText('push.newListingBody', {

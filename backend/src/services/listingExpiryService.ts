@@ -14,6 +14,11 @@ import { isActiveListingOfCar, isListingOverdue } from './listingQueries'
 
 const REMINDER_LEAD_DAYS = 7
 
+const isReminderDue = and(
+  lte(listings.endsAt, addToNow(REMINDER_LEAD_DAYS, 'days')),
+  sql`exists (select from ${cars} where ${isActiveListingOfCar} and ${isCarVisible})`,
+)
+
 /** Changes every active listing past its `endsAt` to withdrawn. */
 export const expireListings = async ({ db }: AppContext): Promise<void> => {
   await db.update(listings).set({ status: 'withdrawn' }).where(isListingOverdue)
@@ -34,9 +39,7 @@ export const mailExpiryReminders = async (context: AppContext): Promise<void> =>
     .innerJoin(models, eq(models.id, cars.modelId))
     .innerJoin(profiles, eq(profiles.id, cars.ownerId))
     .innerJoin(authUsers, eq(authUsers.id, profiles.authUserId))
-    .where(
-      and(isCarVisible, isNull(listings.reminderSentAt), lte(listings.endsAt, addToNow(REMINDER_LEAD_DAYS, 'days'))),
-    )
+    .where(and(isReminderDue, isNull(listings.reminderSentAt)))
 
   for (const listing of expiringListings) {
     const values = {
@@ -44,7 +47,8 @@ export const mailExpiryReminders = async (context: AppContext): Promise<void> =>
       endDate: formatUkDate(listing.endsAt),
       days: LISTING_LIFETIME_DAYS,
     }
-    await deliverOnce(context, listings.reminderSentAt, listing.id, () =>
+    const delivery = { deliveredAtColumn: listings.reminderSentAt, rowId: listing.id, condition: isReminderDue }
+    await deliverOnce(context, delivery, () =>
       context.mailGateway.sendMail({
         to: listing.email,
         subject: translateText('mail.expiryReminderSubject', values),

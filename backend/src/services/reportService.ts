@@ -57,7 +57,7 @@ export const mailNewReports = async (context: AppContext): Promise<void> => {
       ownerName: owner.displayName,
       reason: report.reason,
     })
-    await deliverOnce(context, reports.mailedAt, report.id, () =>
+    await deliverOnce(context, { deliveredAtColumn: reports.mailedAt, rowId: report.id }, () =>
       context.mailGateway.sendMail({
         to: context.config.SUPPORT_EMAIL,
         subject: translateText('mail.reportSubject'),

@@ -1,8 +1,15 @@
-import { getTableName, sql } from 'drizzle-orm'
+import { and, getTableName, isNull, type SQL, sql } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { AppContext } from '../context'
 import { describeError } from './errors'
 import { NOW } from './sqlTime'
+
+interface Delivery {
+  deliveredAtColumn: PgColumn
+  rowId: string
+  /** What must still be true of the row, which can change while a job delivers for earlier rows. */
+  condition?: SQL
+}
 
 /**
  * Calls `deliverMessage` and sets the row's `deliveredAtColumn` in one transaction, unless it is already set.
@@ -10,8 +17,7 @@ import { NOW } from './sqlTime'
  */
 export const deliverOnce = async (
   { db, logger }: AppContext,
-  deliveredAtColumn: PgColumn,
-  rowId: string,
+  { deliveredAtColumn, rowId, condition }: Delivery,
   deliverMessage: () => Promise<void>,
 ): Promise<void> => {
   const { table, name } = deliveredAtColumn
@@ -20,7 +26,7 @@ export const deliverOnce = async (
       const { rowCount } = await tx
         .update(table)
         .set({ [name]: NOW })
-        .where(sql`id = ${rowId} and ${deliveredAtColumn} is null`)
+        .where(and(sql`id = ${rowId}`, isNull(deliveredAtColumn), condition))
       if (rowCount === 1) {
         await deliverMessage()
       }
