@@ -10,7 +10,7 @@ export const rejectUnknownRoute: RequestHandler = () => {
   throw new HttpError(404, 'NOT_FOUND')
 }
 
-/** Sends every error as an `ErrorBody`, and logs the cause of a 5xx. */
+/** Sends every error as an `ErrorBody`, and logs its cause if it has one. */
 export const handleError: ErrorRequestHandler = (error: unknown, req, res, next) => {
   if (res.headersSent) {
     next(error)

@@ -44,6 +44,8 @@ export const findOrCreateAccount = ({ db }: AppContext, email: string): Promise<
 /** Hides the member's content and deletes the address, which revokes its sessions, passkeys and push tokens. */
 export const deleteAccount = ({ db }: AppContext, authUserId: string): Promise<void> =>
   db.transaction(async (tx) => {
+    // findOrCreateAccount locks the identity before the profile; the opposite order would deadlock with it.
+    await tx.select({ id: authUsers.id }).from(authUsers).where(eq(authUsers.id, authUserId)).for('update')
     await tx.update(profiles).set({ deletedAt: NOW }).where(eq(profiles.authUserId, authUserId))
     await tx.delete(authUsers).where(eq(authUsers.id, authUserId))
   })

@@ -5,17 +5,17 @@ import { cars } from '../models/Car'
 import { listings } from '../models/Listing'
 import { models } from '../models/Model'
 import { modelColours } from '../models/ModelColour'
-import { profiles } from '../models/Profile'
 import type { Transaction } from '../utils/database'
 import { HttpError } from '../utils/HttpError'
 import { isListingActive } from './listingQueries'
+import * as profileService from './profileService'
 
 const MAX_CARS_PER_MEMBER = 20
 
 /** Throws a 409 error when saving `carId` would exceed the member's car limit. */
 export const assertGarageHasCapacity = async (tx: Transaction, ownerId: string, carId: string): Promise<void> => {
   // The profile lock serializes the member's concurrent inserts, which no car lock can.
-  await tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, ownerId)).for('no key update')
+  await profileService.lockProfile(tx, ownerId)
   const otherCarCount = await tx.$count(cars, and(eq(cars.ownerId, ownerId), ne(cars.id, carId)))
   if (otherCarCount >= MAX_CARS_PER_MEMBER) {
     throw new HttpError(409, 'CAR_LIMIT', { values: { limit: MAX_CARS_PER_MEMBER } })

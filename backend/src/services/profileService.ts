@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm'
 import type { AppContext } from '../context'
 import { authUsers } from '../models/AuthUser'
 import { profiles } from '../models/Profile'
+import type { Transaction } from '../utils/database'
 import { requireFirstRow } from '../utils/HttpError'
 
 /** The profile fields that decide what a member may do. */
@@ -17,6 +18,11 @@ export const AUTHORIZATION_COLUMNS = {
 export const PUBLIC_PROFILE_COLUMNS = {
   id: profiles.id,
   displayName: sql<string>`coalesce(${profiles.displayName}, '')`,
+}
+
+/** Locks the profile, which serializes the member's writes that have no other row in common. */
+export const lockProfile = async (tx: Transaction, profileId: string): Promise<void> => {
+  await tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, profileId)).for('no key update')
 }
 
 /** Returns the member's own profile. */

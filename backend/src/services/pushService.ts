@@ -4,14 +4,25 @@ import type { AppContext } from '../context'
 import { profiles } from '../models/Profile'
 import { pushMessages } from '../models/PushMessage'
 import { pushTokens } from '../models/PushToken'
-import { requireFirstRow } from '../utils/HttpError'
+import { sessions } from '../models/Session'
+import type { Transaction } from '../utils/database'
+import { HttpError, requireFirstRow } from '../utils/HttpError'
 import { NOW, subtractFromNow } from '../utils/sqlTime'
+import * as profileService from './profileService'
 import { isInEventAudience, isInListingAudience } from './pushAudience'
 import type { Member } from './sessionService'
 
 const MESSAGE_LIFETIME_DAYS = 7
 
 const isMessageUnexpired = gt(pushMessages.createdAt, subtractFromNow(MESSAGE_LIFETIME_DAYS, 'days'))
+
+/** Keeps the session from being deleted until `tx` ends, or throws a 401 error if it already has been. */
+const lockSession = async (tx: Transaction, sessionId: string): Promise<void> => {
+  const rows = await tx.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, sessionId)).for('key share')
+  if (rows.length === 0) {
+    throw new HttpError(401, 'SIGN_IN_REQUIRED')
+  }
+}
 
 /** Makes `token` the session's only push token, moving it from any other session. */
 export const registerPushToken = (
@@ -20,6 +31,10 @@ export const registerPushToken = (
   { token, platform }: PushTokenInput,
 ): Promise<void> =>
   db.transaction(async (tx) => {
+    // Account deletion and sign-out lock in the order profile, session, token; any other order would deadlock.
+    await profileService.lockProfile(tx, profileId)
+    await lockSession(tx, sessionId)
+
     const isReplacedToken = and(eq(pushTokens.sessionId, sessionId), ne(pushTokens.token, token))
     // Deleting another member's registration also discards the messages queued for that member.
     const isOtherMembersToken = and(eq(pushTokens.token, token), ne(pushTokens.profileId, profileId))

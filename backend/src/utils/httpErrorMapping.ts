@@ -1,15 +1,15 @@
 import { ZodError } from 'zod'
-import { isDatabaseUnavailable } from './errors'
+import { isDatabaseUnavailable, isForeignKeyViolation } from './errors'
 import { HttpError } from './HttpError'
 
-const collectFieldErrors = (error: ZodError): Record<string, string> => {
+const collectFieldErrors = (error: ZodError): Record<string, string> | undefined => {
   const fieldErrors: Record<string, string> = {}
   for (const { path, message } of error.issues) {
     if (typeof path[0] === 'string') {
       fieldErrors[path[0]] ??= message
     }
   }
-  return fieldErrors
+  return Object.keys(fieldErrors).length > 0 ? fieldErrors : undefined
 }
 
 /** Converts any error thrown while handling a request into the refusal to send. */
@@ -24,6 +24,10 @@ export const convertToHttpError = (error: unknown): HttpError => {
   const { status = 500 } = error as { status?: number }
   if (status === 413) {
     return new HttpError(413, 'BODY_TOO_LARGE')
+  }
+  // The file or the referenced row was deleted after the request had checked that it exists.
+  if (status === 404 || isForeignKeyViolation(error)) {
+    return new HttpError(404, 'NOT_FOUND', { cause: error })
   }
   if (status < 500) {
     return new HttpError(status, 'MALFORMED_REQUEST')

@@ -14,7 +14,9 @@ interface Renditions {
   files: Record<RenditionName, Buffer>
 }
 
-const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp']
+// The first bytes, in hexadecimal, of a JPEG, a PNG and a WebP file.
+const ACCEPTED_SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/
+const SIGNATURE_BYTE_COUNT = 12
 const MAX_MEGAPIXELS = 50
 
 // A decoded photo can take hundreds of megabytes, so the decoder's concurrency bounds the server's memory.
@@ -35,12 +37,11 @@ const rejectUnreadablePhoto = (): never => {
 }
 
 const assertPhotoIsAccepted = async (content: Buffer): Promise<void> => {
-  const { format, width, height } = await sharp(content, { limitInputPixels: false })
-    .metadata()
-    .catch(rejectUnreadablePhoto)
-  if (!ACCEPTED_FORMATS.includes(format)) {
+  // sharp parses every format that it knows, SVG included, so the others must be refused before it reads the content.
+  if (!ACCEPTED_SIGNATURE_PATTERN.test(content.toString('hex', 0, SIGNATURE_BYTE_COUNT))) {
     rejectUnreadablePhoto()
   }
+  const { width, height } = await sharp(content, { limitInputPixels: false }).metadata().catch(rejectUnreadablePhoto)
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
     throw new HttpError(413, 'PHOTO_TOO_MANY_PIXELS', { field: 'photo', values: { limit: MAX_MEGAPIXELS } })
   }
@@ -68,9 +69,6 @@ const encodeRenditions = async (content: Buffer): Promise<Renditions> => {
 
 /** Validates an uploaded image and encodes it upright, in sRGB, on white and without metadata. */
 export const createRenditions = async (content: Buffer): Promise<Renditions> => {
-  if (content.length === 0) {
-    rejectUnreadablePhoto()
-  }
   await assertPhotoIsAccepted(content)
   return limitConcurrency(encodeRenditions, content)
 }
