@@ -60,11 +60,12 @@ export type Config = z.output<typeof configSchema>
 /** Parses environment variables, treating an empty one as unset; the error names every invalid variable. */
 export const parseConfig = (environment: Record<string, string | undefined>): Config => {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
-  const result = configSchema.safeParse(variables, {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  })
+  const result = configSchema.safeParse(variables)
   if (!result.success) {
-    const problems = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`)
+    const problems = result.error.issues.map((issue) => {
+      const name = String(issue.path[0])
+      return `${name} ${name in variables ? issue.message : 'is required'}`
+    })
     throw new Error(`Invalid configuration: ${problems.join('; ')}`)
   }
   return result.data
