@@ -1,4 +1,4 @@
-import sanitizeHtml, { type Attributes, type IFrame } from 'sanitize-html'
+import sanitizeHtml, { type Attributes, type Tag } from 'sanitize-html'
 
 const IMAGE_SCHEMES = ['http', 'https']
 const LINK_SCHEMES = [...IMAGE_SCHEMES, 'mailto', 'tel']
@@ -24,6 +24,8 @@ const NON_TEXT_TAGS = [
   'textarea',
   'select',
 ]
+/** A link or image without a usable URL is transformed to this tag, so that only its contents remain. */
+const DISALLOWED_TAG: Tag = { tagName: 'span', attribs: {} }
 
 const ALLOWED_ATTRIBUTES = {
   a: ['href'],
@@ -58,17 +60,21 @@ export const resolveImageUrl = (reference: string | undefined, baseUrl: string |
   return url.href
 }
 
-const buildImageAttributes = (attributes: Attributes, baseUrl: string | undefined): Attributes => {
-  // Lazy-loading plugins move the URL to `data-src` and leave a placeholder in `src`.
-  const src = resolveImageUrl(attributes['data-src'] ?? attributes.src, baseUrl) ?? ''
-  const { alt = '', width = '', height = '' } = attributes
-  const hasPixelSize = [width, height].every((length) => /^[1-9]\d*$/.test(length))
-  return hasPixelSize ? { src, alt, width, height } : { src, alt }
+const transformLink = ({ href }: Attributes, baseUrl: string | undefined): Tag => {
+  const url = resolveUrl(href, baseUrl, LINK_SCHEMES)
+  return url ? { tagName: 'a', attribs: { href: url.href } } : DISALLOWED_TAG
 }
 
-/** Removes an image that has no URL, and replaces a link that has none with its contents. */
-const excludeTagWithoutUrl = ({ tag, attribs }: IFrame): boolean | 'excludeTag' =>
-  tag === 'a' && !attribs.href ? 'excludeTag' : tag === 'img' && !attribs.src
+const transformImage = (attributes: Attributes, baseUrl: string | undefined): Tag => {
+  // Lazy-loading plugins move the URL to `data-src` and leave a placeholder in `src`.
+  const src = resolveImageUrl(attributes['data-src'] ?? attributes.src, baseUrl)
+  if (!src) {
+    return DISALLOWED_TAG
+  }
+  const { alt = '', width = '', height = '' } = attributes
+  const hasPixelSize = [width, height].every((length) => /^[1-9]\d*$/.test(length))
+  return { tagName: 'img', attribs: hasPixelSize ? { src, alt, width, height } : { src, alt } }
+}
 
 /** Reduces `html` to the elements that the app renders, with each URL resolved against `baseUrl`. */
 export const sanitizeArticleHtml = (html: string, baseUrl?: string): string =>
@@ -79,10 +85,9 @@ export const sanitizeArticleHtml = (html: string, baseUrl?: string): string =>
     nonTextTags: NON_TEXT_TAGS,
     transformTags: {
       h1: 'h2',
-      a: (tagName, { href }) => ({ tagName, attribs: { href: resolveUrl(href, baseUrl, LINK_SCHEMES)?.href ?? '' } }),
-      img: (tagName, attributes) => ({ tagName, attribs: buildImageAttributes(attributes, baseUrl) }),
+      a: (_tagName, attributes) => transformLink(attributes, baseUrl),
+      img: (_tagName, attributes) => transformImage(attributes, baseUrl),
     },
-    exclusiveFilter: excludeTagWithoutUrl,
   })
     .replace(EMPTY_PARAGRAPH_PATTERN, '')
     .trim()
