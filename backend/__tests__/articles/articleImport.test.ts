@@ -85,6 +85,20 @@ describe.each(SITE_TYPES)('a sync from %s', (siteType) => {
     expect(article.excerpt).toMatch(/^(tensioner ){19}tensioner…$/)
   })
 
+  it('leaves headings and lists out of a built excerpt', async () => {
+    const bodyHtml = '<h2>Heading</h2><p>First.</p><p>Second.</p><ul><li>Item</li></ul>'
+
+    const article = await importArticle(siteType, { bodyHtml })
+
+    expect(article.excerpt).toBe('First. Second.')
+  })
+
+  it('truncates an excerpt between code points', async () => {
+    const article = await importArticle(siteType, { summary: `a${'🦈'.repeat(300)}` })
+
+    expect(article.excerpt).toMatch(/^a🦈+…$/u)
+  })
+
   it('stores the absolute URL of the lead image', async () => {
     const article = await importArticle(siteType, { imagePath: 'images/s4.jpg' })
 

@@ -8,6 +8,8 @@ import type { Database } from '../utils/database'
 import { type ArticleRow, listModelIdentities } from './articleStorage'
 
 const MAX_EXCERPT_LENGTH = 200
+const PARAGRAPH_RUN_PATTERN = /(<p>.*?<\/p>\s*){1,3}/s
+const LAST_WORD_PATTERN = /[.,:;]? \S*$/
 
 type CategoriesByTitle = Map<string, ArticleCategory>
 
@@ -21,8 +23,12 @@ const loadCategoryMappings = async (db: Database): Promise<CategoriesByTitle> =>
 const findCategory = (categoryTitles: string[], categoriesByTitle: CategoriesByTitle): ArticleCategory =>
   categoryTitles.map((title) => categoriesByTitle.get(normalizeCategoryTitle(title))).find(Boolean) ?? 'other'
 
-const truncateExcerpt = (text: string): string =>
-  text.length <= MAX_EXCERPT_LENGTH ? text : `${text.slice(0, MAX_EXCERPT_LENGTH).replace(/[.,:;]? \S*$/, '')}…`
+const extractOpeningText = (bodyHtml: string): string => extractText(PARAGRAPH_RUN_PATTERN.exec(bodyHtml)?.[0] ?? '')
+
+const truncateExcerpt = (text: string): string => {
+  const prefix = [...text].slice(0, MAX_EXCERPT_LENGTH).join('')
+  return prefix === text ? text : `${prefix.replace(LAST_WORD_PATTERN, '')}…`
+}
 
 /** Converts the visible `entries` to sanitized rows, omitting those whose body has neither text nor an image. */
 export const convertEntries = async (db: Database, entries: SourceEntry[], siteUrl: string): Promise<ArticleRow[]> => {
@@ -43,7 +49,7 @@ export const convertEntries = async (db: Database, entries: SourceEntry[], siteU
         title: article.title,
         slug: article.slug,
         category: findCategory(article.categoryTitles, categoriesByTitle),
-        excerpt: truncateExcerpt(article.summary || bodyText),
+        excerpt: truncateExcerpt(article.summary || extractOpeningText(bodyHtml) || bodyText),
         bodyHtml,
         imageUrl: resolveImageUrl(article.imageUrl, siteUrl),
         relatedModelIds: findRelatedModelIds(article.title, bodyText, models),
