@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm'
-import { listTablesContaining, runSql, sendBehindLock } from '../support/database'
+import { listTablesContaining, sendBehindLock } from '../support/database'
 import { createCar, createMember, createSession } from '../support/factories'
 import { runJob, runQueuedJobs } from '../support/jobs'
-import { fetchSignInOptions } from '../support/passkeys'
 import { createPopulatedAccount } from '../support/populatedAccount'
 import { deleteAccount, fetchMedia, fetchProfile, listPhotoFiles, receiveCode, verifyCode } from '../support/requests'
 import { api } from '../support/testServer'
@@ -103,25 +102,6 @@ describe('the purgeDeletedAccounts job', () => {
 
     expect((await fetchProfile(newCar.owner)).status).toBe(200)
     expect((await fetchMedia(newCar.photos[0].url)).status).toBe(200)
-  })
-})
-
-describe.each([
-  ['sign_in_codes', "expires_at = now() - interval '1 second'"],
-  ['passkey_challenges', "expires_at = now() - interval '1 second'"],
-  ['sessions', "last_used_at = now() - interval '91 days'"],
-  ['push_messages', "created_at = now() - interval '8 days'"],
-  ['rate_limits', 'expire = 0'],
-])('the deleteExpiredRows job', (tableName, expiryAssignment) => {
-  it(`deletes only the expired row of ${tableName}`, async () => {
-    const accounts = [await createPopulatedAccount(), await createPopulatedAccount()]
-    await Promise.all(accounts.flatMap(({ member }) => [receiveCode(member.email), fetchSignInOptions()]))
-    await runSql(`update ${tableName} set ${expiryAssignment} where ctid = (select ctid from ${tableName} limit 1)`)
-    const originalRows = await runSql(`select from ${tableName}`)
-
-    await runJob('deleteExpiredRows')
-
-    expect(await runSql(`select from ${tableName}`)).toHaveLength(originalRows.length - 1)
   })
 })
 

@@ -1,10 +1,9 @@
-import { sql } from 'drizzle-orm'
 import { createContext } from '../../src/context'
 import { cars } from '../../src/models/Car'
 import { events } from '../../src/models/Event'
 import { profiles } from '../../src/models/Profile'
 import { addToNow } from '../../src/utils/sqlTime'
-import { runSql, sendBehindLock, updateRow } from '../support/database'
+import { runSql, updateRow, waitUntilBlocked } from '../support/database'
 import { createActiveListing, createDraftListing, createEvent, createSubscriber } from '../support/factories'
 import { runJob, runQueuedJobs } from '../support/jobs'
 import {
@@ -27,9 +26,9 @@ beforeEach(async () => {
 })
 
 /** Runs a job and returns the tokens that it sent to, without the production gateway's own deduplication. */
-const listNotifiedTokens = async (jobName, serverContext = context) => {
+const listNotifiedTokens = async (jobName) => {
   const sendMessage = jest.fn()
-  await runJob(jobName, { ...serverContext, pushGateway: { sendMessage } })
+  await runJob(jobName, { pushGateway: { sendMessage } })
   return sendMessage.mock.calls.flatMap(([tokens]) => tokens)
 }
 
@@ -134,13 +133,13 @@ describe.each([
   it('sends once when two servers run it at the same time', async () => {
     await createSubject()
     const secondContext = createContext(context.config, context.logger)
+    // The first server to send stays in its transaction until the other is waiting for the same row.
+    const pushGateway = { sendMessage: jest.fn(() => waitUntilBlocked(1)) }
 
-    const tokensByServer = await sendBehindLock(sql`lock table events, listings in share mode`, [
-      listNotifiedTokens(jobName),
-      listNotifiedTokens(jobName, secondContext),
-    ]).finally(() => secondContext.db.$client.end())
+    await Promise.all([runJob(jobName, { pushGateway }), runJob(jobName, { ...secondContext, pushGateway })])
+    await secondContext.db.$client.end()
 
-    expect(tokensByServer.flat()).toEqual([subscriber.pushToken])
+    expect(pushGateway.sendMessage.mock.calls).toEqual([[[subscriber.pushToken], expect.any(Object)]])
   })
 
   it('sends on its next run after the gateway fails', async () => {

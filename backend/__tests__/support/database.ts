@@ -32,7 +32,8 @@ export const listTablesContaining = async (text) => {
   return tableNames
 }
 
-const waitUntilBlocked = async (expectedCount) => {
+/** Polls until `expectedCount` database sessions are waiting for a lock. */
+export const waitUntilBlocked = async (expectedCount) => {
   const deadline = Date.now() + LOCK_WAIT_TIMEOUT_MS
   while ((await runSql(BLOCKED_SESSIONS_QUERY)).length < expectedCount) {
     if (Date.now() > deadline) {
@@ -41,7 +42,10 @@ const waitUntilBlocked = async (expectedCount) => {
   }
 }
 
-/** Forces a race: runs `statement` in a transaction, and commits once each of `requests` in turn waits for a lock. */
+/**
+ * Forces a race: runs `statement` in a transaction, and commits once each of `requests` in turn waits for a lock.
+ * `requests` must be supertest requests, which are not sent until they are awaited.
+ */
 export const sendBehindLock = async (statement, requests) => {
   const pendingResponses = []
   await context.db.transaction(async (tx) => {
