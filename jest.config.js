@@ -1,4 +1,49 @@
+const path = require('node:path')
+
+const PLATFORMS = ['ios', 'android']
+
+// These packages ship code that Jest cannot run without Babel.
+const NODE_ESM_PACKAGES = 'htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities'
+const NATIVE_PACKAGES = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation'
+
+/** A project whose tests are in `<directory>/__tests__` and run in plain Node. */
+const createNodeProject = (directory) => ({
+  displayName: directory,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/${directory}/__tests__/**/*.test.ts`],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+      },
+    ],
+  },
+})
+
+/** One project per platform for tests that run the phone app's code under jest-expo. */
+const createNativeProjects = (directory, settings) =>
+  PLATFORMS.map((platform) => ({
+    displayName: `${directory} (${platform})`,
+    preset: `jest-expo/${platform}`,
+    rootDir: path.join(__dirname, directory),
+    transformIgnorePatterns: [`/node_modules/(?!${NATIVE_PACKAGES})`],
+    moduleNameMapper: {
+      // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
+      '^axios$': require.resolve('axios'),
+      // Metro loads this library's src/, which behaves differently from lib/ under React 19.
+      '^react-native-render-html$': require.resolve('react-native-render-html/src/index.ts'),
+    },
+    ...settings,
+  }))
+
 module.exports = {
-  projects: ['<rootDir>/packages/domain', '<rootDir>/backend'],
+  projects: [
+    createNodeProject('packages/domain'),
+    createNodeProject('backend'),
+    createNodeProject('e2e/builds'),
+    ...createNativeProjects('mobile', { testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'] }),
+  ],
   testTimeout: 30_000,
 }

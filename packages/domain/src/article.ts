@@ -3,6 +3,8 @@ export type ArticleCategory = (typeof ARTICLE_CATEGORIES)[number]
 
 export const ARTICLE_ORIGINS = ['teledial', 'clubSite'] as const
 
+export const BUYERS_GUIDE_ARTICLE_ID = 'buyers-guide'
+
 export interface ArticleSummary {
   id: string
   origin: (typeof ARTICLE_ORIGINS)[number]

@@ -1,1 +1,0 @@
-module.exports = { ...require('../jest.node.config'), displayName: 'backend' }

@@ -1,0 +1,106 @@
+import type { ReactElement, Ref } from 'react'
+import { type TextInput, useWindowDimensions, View } from 'react-native'
+import { AutocompleteDropdown, type AutocompleteDropdownItem } from 'react-native-autocomplete-dropdown'
+import { CONTROL_HEIGHT, MIN_TARGET_SIZE, SPACING } from '../../config/theme.config'
+import { createStylesHook, useTheme } from '../../hooks/useTheme'
+import Swatch from '../catalogue/Swatch'
+import AppText from '../common/AppText'
+import Caption from '../common/Caption'
+import Icon from '../common/Icon'
+import Field, { type FieldProps } from './Field'
+import { useInputStyles } from './inputStyles'
+
+export interface Suggestion extends AutocompleteDropdownItem {
+  detail?: string
+  colourHex?: string
+}
+
+interface AutocompleteInputProps extends FieldProps {
+  ref: Ref<TextInput>
+  placeholder: string
+  text: string
+  /** Must be memoized: the library closes every open list when any dropdown gets a new array. */
+  suggestions: Suggestion[]
+  emptyText: string
+  onChangeText: (text: string) => void
+  onSelect: (suggestion: Suggestion) => void
+}
+
+const SuggestionRow = ({ title, detail, colourHex }: Suggestion): ReactElement => (
+  <View role="option" style={useStyles().suggestion}>
+    {colourHex !== undefined && <Swatch hex={colourHex} size={24} />}
+    <AppText>{title}</AppText>
+    {detail !== undefined && <Caption>{detail}</Caption>}
+  </View>
+)
+
+const renderSuggestion = (suggestion: Suggestion): ReactElement => <SuggestionRow {...suggestion} />
+
+/** A text input with a dropdown of suggestions. The caller owns the text and filters the suggestions. */
+const AutocompleteInput = ({
+  ref,
+  placeholder,
+  text,
+  suggestions,
+  emptyText,
+  onChangeText,
+  onSelect,
+  ...fieldProps
+}: AutocompleteInputProps): ReactElement => {
+  const styles = useStyles()
+  const inputStyles = useInputStyles()
+  const { colors } = useTheme()
+  const { fontScale } = useWindowDimensions()
+
+  return (
+    <Field {...fieldProps}>
+      <View>
+        <AutocompleteDropdown
+          ref={ref}
+          dataSet={suggestions}
+          useFilter={false}
+          showChevron={false}
+          showClear={false}
+          closeOnSubmit
+          // The library also reports null when it mounts.
+          onSelectItem={(suggestion) => suggestion && onSelect(suggestion)}
+          renderItem={renderSuggestion}
+          emptyResultText={emptyText}
+          inputHeight={Math.max(CONTROL_HEIGHT - 2, 36 * fontScale)}
+          inputContainerStyle={[inputStyles.outline, Boolean(fieldProps.errorMessage) && inputStyles.invalid]}
+          suggestionsListContainerStyle={styles.suggestionList}
+          textInputProps={{
+            'aria-label': fieldProps.label,
+            value: text,
+            onChangeText,
+            placeholder,
+            placeholderTextColor: colors.textSecondary,
+            autoComplete: 'off',
+            returnKeyType: 'done',
+            selectTextOnFocus: true,
+            style: [inputStyles.text, styles.input],
+          }}
+        />
+        <View style={styles.chevron}>
+          <Icon name="chevron-down" color="textSecondary" />
+        </View>
+      </View>
+    </Field>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  input: { paddingRight: MIN_TARGET_SIZE },
+  chevron: {
+    position: 'absolute',
+    top: 0,
+    right: SPACING.md,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  suggestionList: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  suggestion: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+}))
+
+export default AutocompleteInput

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import AppText from '../common/AppText'
+import Caption from '../common/Caption'
+
+export interface FieldProps {
+  label?: string
+  hint?: string
+  errorMessage?: string
+}
+
+/** A control with its label above, and its error or hint below. */
+const Field = ({ label, hint, errorMessage, children }: FieldProps & { children: ReactNode }): ReactElement => (
+  <View style={styles.field}>
+    {Boolean(label) && <AppText variant="label">{label}</AppText>}
+    {children}
+    {errorMessage ? (
+      <AppText role="alert" aria-live="polite" variant="caption" color="error">
+        {errorMessage}
+      </AppText>
+    ) : (
+      Boolean(hint) && <Caption>{hint}</Caption>
+    )}
+  </View>
+)
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+})
+
+export default Field

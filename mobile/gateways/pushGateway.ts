@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import type { StoredPushMessage } from '@teledial/domain'
+import * as BackgroundTask from 'expo-background-task'
+import { randomUUID } from 'expo-crypto'
+import * as Notifications from 'expo-notifications'
+import * as TaskManager from 'expo-task-manager'
+import createLimiter from 'p-limit'
+import { AppState, Platform } from 'react-native'
+import * as PushService from '../services/PushService'
+import { ignoreError } from '../utils/errors'
+import { nativeNotificationGateway } from './notificationGateway'
+import { secureTokenStorage } from './tokenStorage'
+
+export type PushListener = (message: StoredPushMessage) => Promise<void>
+
+export interface PushGateway {
+  /** Starts delivery to this device and returns its push token. */
+  register: () => Promise<string>
+  unregister: () => Promise<void>
+  /** Calls `listener` for each message that arrives while the app is open. Returns the unsubscriber. */
+  onMessage: (listener: PushListener) => () => void
+}
+
+const BACKGROUND_TASK_NAME = 'pollPushMessages'
+const BACKGROUND_INTERVAL_MINUTES = 15
+const FOREGROUND_INTERVAL_MS = 60_000
+const INSTALLATION_TOKEN_KEY = 'pushToken'
+
+// Overlapping polls would both fetch a message before either acknowledged it.
+const runExclusively = createLimiter(1)
+
+const deliverPendingMessages = (listener: PushListener): Promise<void> =>
+  runExclusively(async () => {
+    // The background task runs without React, so the session store may be empty.
+    const sessionToken = await secureTokenStorage.loadToken()
+    if (!sessionToken) {
+      return
+    }
+    for (const message of await PushService.fetchPendingMessages(sessionToken)) {
+      await listener(message)
+      await PushService.acknowledgeMessage(sessionToken, message.id)
+    }
+  })
+
+TaskManager.defineTask(BACKGROUND_TASK_NAME, () =>
+  deliverPendingMessages(nativeNotificationGateway.showNotification).then(
+    () => BackgroundTask.BackgroundTaskResult.Success,
+    () => BackgroundTask.BackgroundTaskResult.Failed,
+  ),
+)
+
+/** Android has no device token without Firebase, so a random one identifies the installation. */
+const getInstallationToken = async (): Promise<string> => {
+  const token = (await AsyncStorage.getItem(INSTALLATION_TOKEN_KEY)) ?? randomUUID()
+  await AsyncStorage.setItem(INSTALLATION_TOKEN_KEY, token)
+  return token
+}
+
+/** The production gateway. There is no push vendor, so it polls our own backend. */
+export const pollingPushGateway: PushGateway = {
+  register: async () => {
+    await BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, { minimumInterval: BACKGROUND_INTERVAL_MINUTES })
+    return Platform.OS === 'ios' ? (await Notifications.getDevicePushTokenAsync()).data : getInstallationToken()
+  },
+
+  unregister: () => BackgroundTask.unregisterTaskAsync(BACKGROUND_TASK_NAME),
+
+  onMessage: (listener) => {
+    const pollMessages = (): void => {
+      // An undelivered message stays on the server for the next poll.
+      deliverPendingMessages(listener).catch(ignoreError)
+    }
+    pollMessages()
+    const interval = setInterval(pollMessages, FOREGROUND_INTERVAL_MS)
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && pollMessages())
+    return () => {
+      clearInterval(interval)
+      subscription.remove()
+    }
+  },
+}

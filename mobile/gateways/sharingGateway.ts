@@ -1,0 +1,33 @@
+import { File, Paths } from 'expo-file-system'
+import * as Print from 'expo-print'
+import * as Sharing from 'expo-sharing'
+import { Share } from 'react-native'
+
+export interface SharingGateway {
+  shareText: (text: string) => Promise<void>
+  shareJson: (fileName: string, json: string) => Promise<void>
+  sharePdf: (fileName: string, html: string) => Promise<void>
+}
+
+const A4_PAGE_POINTS = { width: 595, height: 842 }
+// Android takes its margins from the HTML's @page rule instead.
+const IOS_MARGIN_POINTS = { top: 42, right: 42, bottom: 42, left: 42 }
+
+export const nativeSharingGateway: SharingGateway = {
+  shareText: async (text) => {
+    await Share.share({ message: text })
+  },
+
+  shareJson: async (fileName, json) => {
+    const file = new File(Paths.cache, fileName)
+    file.write(json)
+    await Sharing.shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' })
+  },
+
+  sharePdf: async (fileName, html) => {
+    const { uri } = await Print.printToFileAsync({ html, ...A4_PAGE_POINTS, margins: IOS_MARGIN_POINTS })
+    const file = new File(Paths.cache, fileName)
+    await new File(uri).move(file, { overwrite: true })
+    await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' })
+  },
+}
