@@ -1,4 +1,4 @@
-interface LocalAddresses {
+export interface LocalAddresses {
   databaseUrl: string
   publicUrl: string
   smtpUrl: string

@@ -1,8 +1,8 @@
 import { HERO_IMAGE_KEYS } from '@teledial/domain'
+import drawings from '@teledial/mobile/assets/drawings.json'
 import { Router } from 'express'
 import sharp from 'sharp'
 import { z } from 'zod'
-import drawings from '../../../mobile/assets/drawings.json'
 
 const BACKGROUND_COLOUR = '#DDE4E7'
 
