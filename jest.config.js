@@ -10,6 +10,7 @@ const NATIVE_PACKAGES = '(jest-)?react-native|@react-native|expo|@expo|@react-na
 const createNodeProject = (directory) => ({
   displayName: directory,
   testEnvironment: 'node',
+  transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${NODE_ESM_PACKAGES})/)`],
   testMatch: [`<rootDir>/${directory}/__tests__/**/*.test.ts`],
   transform: {
     '\\.[jt]s$': [

@@ -77,7 +77,6 @@ const AutocompleteInput = ({
             placeholderTextColor: colors.textSecondary,
             autoComplete: 'off',
             returnKeyType: 'done',
-            selectTextOnFocus: true,
             style: [inputStyles.text, styles.input],
           }}
         />
