@@ -10,11 +10,17 @@ export interface CalendarGateway {
   addEvent: (event: ClubEvent) => Promise<CalendarResult>
 }
 
-const findWritableCalendar = async (): Promise<Calendar.ExpoCalendar | undefined> => {
-  if (Platform.OS === 'ios') {
+const findIosCalendar = (): Calendar.ExpoCalendar | undefined => {
+  try {
     return Calendar.getDefaultCalendarSync()
+  } catch {
+    // The call throws when the phone has no default calendar.
+    return undefined
   }
-  // Android has no default calendar.
+}
+
+/** Android has no default calendar, so this prefers the primary one of the writable calendars. */
+const findAndroidCalendar = async (): Promise<Calendar.ExpoCalendar | undefined> => {
   const calendars = await Calendar.getCalendars(Calendar.EntityTypes.EVENT)
   const writableCalendars = calendars.filter((calendar) => calendar.allowsModifications)
   return writableCalendars.find((calendar) => calendar.isPrimary) ?? writableCalendars[0]
@@ -27,7 +33,7 @@ export const nativeCalendarGateway: CalendarGateway = {
     if (!granted) {
       return { status: 'denied' }
     }
-    const calendar = await findWritableCalendar()
+    const calendar = Platform.OS === 'ios' ? findIosCalendar() : await findAndroidCalendar()
     if (!calendar) {
       return { status: 'noCalendar' }
     }

@@ -14,6 +14,7 @@ export interface PasskeyGateway {
 const MESSAGE_KEYS: Record<string, TextKey> = {
   NoCredentials: 'passkeys.noneOnDevice',
   CredentialAlreadyExists: 'passkeys.alreadyOnDevice',
+  NoCreateOption: 'passkeys.unsupported',
 }
 
 const handlePromptFailure = ({ error }: PasskeyError): null => {

@@ -22,20 +22,27 @@ export interface PhotoPicker {
   pickPhotos: (maxCount: number) => Promise<PhotoSelection>
 }
 
-/** Saves the photo as a JPEG of at most 2000 px. The picker can return HEIC, and can report a width of 0. */
-const resizePhoto = async (sourceUri: string): Promise<LocalPhoto> => {
+const COMPRESSION_QUALITY = 0.85
+// Android writes transparent pixels to a JPEG as black. WebP keeps them, and the backend puts them on white.
+const MIME_TYPES_WITH_ALPHA = ['image/png', 'image/webp', 'image/gif']
+
+/** Saves the photo upright, at most 2000 px on its long edge, in a format that the backend accepts. */
+const resizePhoto = async ({ uri: sourceUri, mimeType = '' }: ImagePicker.ImagePickerAsset): Promise<LocalPhoto> => {
   const context = ImageManipulator.manipulate(sourceUri)
+  // The picker can report a width of 0, so the decoded image is measured instead.
   const original = await context.renderAsync()
-  if (Math.max(original.width, original.height) > PHOTO_LONG_EDGE_PIXELS) {
-    context.resize({ [original.width >= original.height ? 'width' : 'height']: PHOTO_LONG_EDGE_PIXELS })
-  }
+  const scale = Math.min(1, PHOTO_LONG_EDGE_PIXELS / Math.max(original.width, original.height))
+  // Given one dimension, iOS does not round the other, and leaves the last row of pixels partly unpainted.
+  context.resize({ width: Math.round(original.width * scale), height: Math.round(original.height * scale) })
   const resized = await context.renderAsync()
-  const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })
+
+  const format = MIME_TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG
+  const { uri } = await resized.saveAsync({ format, compress: COMPRESSION_QUALITY })
   // Decoded bitmaps are too large to wait for garbage collection.
   for (const sharedObject of [original, resized, context]) {
     sharedObject.release()
   }
-  return { uri, formPart: { uri, name: 'photo.jpg', type: 'image/jpeg' } }
+  return { uri, formPart: { uri, name: `photo.${format}`, type: `image/${format}` } }
 }
 
 export const nativePhotoPicker: PhotoPicker = {
@@ -52,14 +59,14 @@ export const nativePhotoPicker: PhotoPicker = {
     })
 
     const selection: PhotoSelection = { photos: [] }
-    // Android's fallback document picker ignores selectionLimit.
-    for (const asset of assets?.slice(0, maxCount) ?? []) {
-      if ((asset.fileSize ?? new File(asset.uri).size) > MAX_PHOTO_BYTES) {
+    for (const asset of assets ?? []) {
+      // The picker's file is an exact copy of the original, whereas asset.fileSize can be missing or 0.
+      if (new File(asset.uri).size > MAX_PHOTO_BYTES) {
         selection.rejection = 'tooLarge'
         continue
       }
       try {
-        selection.photos.push(await resizePhoto(asset.uri))
+        selection.photos.push(await resizePhoto(asset))
       } catch {
         selection.rejection = 'unreadable'
       }

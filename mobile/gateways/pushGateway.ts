@@ -24,7 +24,8 @@ export interface PushGateway {
 const BACKGROUND_TASK_NAME = 'pollPushMessages'
 const BACKGROUND_INTERVAL_MINUTES = 15
 const FOREGROUND_INTERVAL_MS = 60_000
-const INSTALLATION_TOKEN_KEY = 'pushToken'
+const APNS_TIMEOUT_MS = 5000
+const PUSH_TOKEN_KEY = 'pushToken'
 
 // Overlapping polls would both fetch a message before either acknowledged it.
 const runExclusively = createLimiter(1)
@@ -33,7 +34,8 @@ const deliverPendingMessages = (listener: PushListener): Promise<void> =>
   runExclusively(async () => {
     // The background task runs without React, so the session store may be empty.
     const sessionToken = await secureTokenStorage.loadToken()
-    if (!sessionToken) {
+    // Without permission the OS discards a notification, so the messages stay on the server until it is granted.
+    if (!sessionToken || !(await nativeNotificationGateway.hasPermission())) {
       return
     }
     for (const message of await PushService.fetchPendingMessages(sessionToken)) {
@@ -49,10 +51,26 @@ TaskManager.defineTask(BACKGROUND_TASK_NAME, () =>
   ),
 )
 
-/** Android has no device token without Firebase, so a random one identifies the installation. */
-const getInstallationToken = async (): Promise<string> => {
-  const token = (await AsyncStorage.getItem(INSTALLATION_TOKEN_KEY)) ?? randomUUID()
-  await AsyncStorage.setItem(INSTALLATION_TOKEN_KEY, token)
+/** Resolves to null when APNs refuses. The timeout is needed because iOS gives no answer while APNs is unreachable. */
+const requestApnsToken = (): Promise<string | null> =>
+  Promise.race([
+    Notifications.getDevicePushTokenAsync().then(
+      ({ data }) => data,
+      () => null,
+    ),
+    new Promise<null>((resolve) => setTimeout(() => resolve(null), APNS_TIMEOUT_MS)),
+  ])
+
+/** Polling works with any unique token. Android has no device token without Firebase. */
+const createPushToken = async (): Promise<string> => {
+  const deviceToken = Platform.OS === 'ios' ? await requestApnsToken() : null
+  return deviceToken ?? randomUUID()
+}
+
+/** The first token is kept, because registering a different one deletes the messages that await this device. */
+const getPushToken = async (): Promise<string> => {
+  const token = (await AsyncStorage.getItem(PUSH_TOKEN_KEY)) ?? (await createPushToken())
+  await AsyncStorage.setItem(PUSH_TOKEN_KEY, token)
   return token
 }
 
@@ -60,7 +78,7 @@ const getInstallationToken = async (): Promise<string> => {
 export const pollingPushGateway: PushGateway = {
   register: async () => {
     await BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, { minimumInterval: BACKGROUND_INTERVAL_MINUTES })
-    return Platform.OS === 'ios' ? (await Notifications.getDevicePushTokenAsync()).data : getInstallationToken()
+    return getPushToken()
   },
 
   unregister: () => BackgroundTask.unregisterTaskAsync(BACKGROUND_TASK_NAME),
