@@ -1,7 +1,39 @@
+import assert from 'node:assert'
 import type { ExpoConfig } from 'expo/config'
 import { version } from './package.json'
 
 const PRIMARY_COLOR = '#0F4C5C'
+const HTTPS_ORIGIN_PATTERN = /^https:\/\/[\w.-]+(:\d+)?\/?$/
+
+// Expo's template and the libraries' Gradle dependencies declare these. The storage permissions are not among them,
+// because expo-image-picker requests both on Android 12 and earlier.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // NetInfo's Wi-Fi details.
+  'android.permission.ACCESS_WIFI_STATE',
+  // expo-secure-store's requireAuthentication option.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // expo-notifications: Firebase messaging, the install referrer, and each launcher's icon badge.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+]
 
 /** Builds the native configuration for an app whose backend is at `apiUrl`. */
 export const buildAppConfig = (apiUrl: string): ExpoConfig => ({
@@ -11,6 +43,8 @@ export const buildAppConfig = (apiUrl: string): ExpoConfig => ({
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: PRIMARY_COLOR,
+  // Asset paths are absolute, so that a project in another directory can extend this configuration.
   icon: require.resolve('./assets/icon.png'),
   ios: {
     bundleIdentifier: process.env.IOS_BUNDLE_IDENTIFIER || 'example.teledial',
@@ -27,7 +61,9 @@ export const buildAppConfig = (apiUrl: string): ExpoConfig => ({
       monochromeImage: require.resolve('./assets/monochrome-icon.png'),
       backgroundColor: PRIMARY_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // A backup would hold only the libraries' own state: expo-secure-store's rules omit the token and AsyncStorage.
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     '@react-native-community/datetimepicker',
@@ -59,10 +95,12 @@ export const buildAppConfig = (apiUrl: string): ExpoConfig => ({
 })
 
 const buildProductionConfig = (): ExpoConfig => {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL
-  if (!apiUrl?.startsWith('https://')) {
-    throw new Error(`EXPO_PUBLIC_API_URL must be the backend's https:// PUBLIC_URL; received ${apiUrl}`)
-  }
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? ''
+  // Expo CLI prints a failed assertion without a stack trace.
+  assert(
+    HTTPS_ORIGIN_PATTERN.test(apiUrl),
+    `Set EXPO_PUBLIC_API_URL to the backend's https:// origin (see mobile/.env.example); received "${apiUrl}"`,
+  )
   return buildAppConfig(apiUrl)
 }
 
