@@ -7,8 +7,10 @@ import { describeError } from './utils/errors'
 const runProductionServer = async (): Promise<void> => {
   dotenv.config({ quiet: true })
   const server = await startServer(createContext(parseConfig(process.env)))
-  process.once('SIGINT', server.stop)
-  process.once('SIGTERM', server.stop)
+  // Exiting explicitly ends any job that outlasts the shutdown timeout.
+  const stopProcess = (): Promise<void> => server.stop().then(() => process.exit())
+  process.once('SIGINT', stopProcess)
+  process.once('SIGTERM', stopProcess)
 }
 
 runProductionServer().catch((error: unknown) => {

@@ -2,24 +2,47 @@ import { once } from 'node:events'
 import { mkdir } from 'node:fs/promises'
 import { createServer, type RequestListener, type Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
+import { setImmediate, setTimeout } from 'node:timers/promises'
+import type { Runner } from 'graphile-worker'
 import { createApp } from './app'
 import type { AppContext } from './context'
 import { startJobRunner } from './jobs/jobRunner'
 import { prepareDatabase } from './setup/prepareDatabase'
+import type { Database } from './utils/database'
 import { enqueueJob } from './utils/jobQueue'
 
+// Shorter than the ten seconds after which Docker sends SIGKILL.
 const SHUTDOWN_TIMEOUT_MS = 8000
 
 export interface RunningServer {
   port: number
-  /** Finishes the requests and jobs in progress, then closes the database pool. Idempotent. */
+  /** Waits, up to the shutdown timeout, for the requests and jobs in progress, and closes the pool. Idempotent. */
   stop: () => Promise<void>
 }
 
 const closeHttpServer = async (httpServer: Server): Promise<void> => {
-  const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS)
+  // close() ends only the idle connections. These limits end the others, which a proxy would keep reusing.
+  httpServer.maxRequestsPerSocket = 1
+  httpServer.keepAliveTimeout = 1
   await once(httpServer.close(), 'close')
-  clearTimeout(timeout)
+}
+
+const closePool = async (db: Database): Promise<void> => {
+  // The job runner stops before the pool has dequeued its last query, and end() discards queued queries.
+  await setImmediate()
+  await db.$client.end()
+}
+
+const stopServer = async ({ db, logger }: AppContext, httpServer: Server, jobRunner: Runner): Promise<void> => {
+  logger.info('Server stopping')
+  const release = Promise.all([closeHttpServer(httpServer), jobRunner.stop()]).then(() => closePool(db))
+  const result = await Promise.race([release, setTimeout(SHUTDOWN_TIMEOUT_MS, 'timeout', { ref: false })])
+  if (result === 'timeout') {
+    httpServer.closeAllConnections()
+    logger.warn(`Shutdown timed out with work in progress: timeoutMs=${SHUTDOWN_TIMEOUT_MS}`)
+  } else {
+    logger.info('Server stopped')
+  }
 }
 
 /** Prepares the database, enqueues an article sync, serves `app` and runs the job queue. */
@@ -38,11 +61,6 @@ export const startServer = async (
   const jobRunner = await startJobRunner(context)
   logger.info(`Server listening: host=${config.HOST}, port=${port}`)
 
-  const releaseResources = async (): Promise<void> => {
-    await Promise.all([closeHttpServer(httpServer), jobRunner.stop()])
-    await db.$client.end()
-    logger.info('Server stopped')
-  }
   let shutdown: Promise<void> | undefined
-  return { port, stop: () => (shutdown ??= releaseResources()) }
+  return { port, stop: () => (shutdown ??= stopServer(context, httpServer, jobRunner)) }
 }

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer'
 
-// Applies to each phase of a delivery, so that a hung server fails inside the app's 15-second request timeout.
-const SMTP_TIMEOUT_MS = 6000
+// Shorter than the app's 15-second request timeout.
+const DELIVERY_TIMEOUT_MS = 10_000
 
 export interface MailMessage {
   to: string
@@ -14,21 +14,23 @@ export interface MailGateway {
 }
 
 /** Creates a gateway that sends plain-text mail through the SMTP server at `smtpUrl`. */
-export const createSmtpMailGateway = (smtpUrl: string, from: string): MailGateway => {
-  const transport = createTransport({
-    url: smtpUrl,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  })
+export const createSmtpMailGateway = (
+  smtpUrl: string,
+  from: string,
+  deliveryTimeoutMs: number = DELIVERY_TIMEOUT_MS,
+): MailGateway => {
+  const transport = createTransport(smtpUrl)
 
   return {
     sendMail: async (message) => {
-      await transport.sendMail({ ...message, from }).catch((error: { code?: string; responseCode?: number }) => {
-        // The original message can quote the recipient's address, which must stay out of the logs.
-        throw new Error(`SMTP delivery failed: code=${error.code}, responseCode=${error.responseCode}`)
-      })
+      // The signal limits the whole delivery, whereas nodemailer's timeout options restart with each phase or reply.
+      const signal = AbortSignal.timeout(deliveryTimeoutMs)
+      await transport
+        .sendMail({ ...message, from, signal })
+        .catch((error: { code?: string; responseCode?: number }) => {
+          // The original message can quote the recipient's address, which must stay out of the logs.
+          throw new Error(`SMTP delivery failed: code=${error.code}, responseCode=${error.responseCode}`)
+        })
     },
   }
 }

@@ -1,6 +1,6 @@
 import { type CronItem, parseCronItems, run, type Runner, type Task, type TaskList } from 'graphile-worker'
 import type { AppContext } from '../context'
-import { describeError } from '../utils/errors'
+import { describeError, isDatabaseUnavailable } from '../utils/errors'
 import { createWorkerLogger } from '../utils/jobQueue'
 import { JOB_DEFINITIONS } from './jobDefinitions'
 
@@ -24,9 +24,21 @@ export const createTaskList = (context: AppContext): TaskList =>
     ]),
   )
 
+/**
+ * graphile-worker does not await the query that records a job's result, so its failure would end the process.
+ * The job stays locked, and the next scheduled run does its work.
+ */
+const handleUnawaitedQueryError = ({ logger }: AppContext, error: unknown): void => {
+  if (!isDatabaseUnavailable(error)) {
+    throw error
+  }
+  logger.error(`Job result was not recorded: ${describeError(error)}`)
+}
+
 /** Starts running queued and scheduled jobs. Servers that share a database share the queue. */
-export const startJobRunner = (context: AppContext): Promise<Runner> =>
-  run({
+export const startJobRunner = (context: AppContext): Promise<Runner> => {
+  process.on('unhandledRejection', (error) => handleUnawaitedQueryError(context, error))
+  return run({
     pgPool: context.db.$client,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
@@ -34,3 +46,4 @@ export const startJobRunner = (context: AppContext): Promise<Runner> =>
     taskList: createTaskList(context),
     parsedCronItems: parseCronItems(listCronItems()),
   })
+}

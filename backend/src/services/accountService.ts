@@ -5,6 +5,7 @@ import type { AppContext } from '../context'
 import { authUsers } from '../models/AuthUser'
 import { profiles } from '../models/Profile'
 import { uploads } from '../models/Upload'
+import { runTransaction } from '../utils/database'
 import { requireFirstRow } from '../utils/HttpError'
 import { NOW } from '../utils/sqlTime'
 import * as signInCodeService from './signInCodeService'
@@ -22,7 +23,7 @@ export const matchLiveProfile = (authUserId: AnyPgColumn): SQL =>
 
 /** Returns the account for `email`, creating it with an empty profile if there is none. */
 export const findOrCreateAccount = ({ db }: AppContext, email: string): Promise<Account> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     // Each no-op update makes RETURNING yield the existing row.
     const { authUserId } = requireFirstRow(
       await tx
@@ -43,7 +44,7 @@ export const findOrCreateAccount = ({ db }: AppContext, email: string): Promise<
 
 /** Hides the member's content and deletes the address, which revokes its sessions, passkeys and push tokens. */
 export const deleteAccount = ({ db }: AppContext, authUserId: string): Promise<void> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     // findOrCreateAccount locks the identity before the profile; the opposite order would deadlock with it.
     await tx.select({ id: authUsers.id }).from(authUsers).where(eq(authUsers.id, authUserId)).for('update')
     await tx.update(profiles).set({ deletedAt: NOW }).where(eq(profiles.authUserId, authUserId))
@@ -64,7 +65,7 @@ export const deleteAccountWithCode = async (context: AppContext, verification: C
 export const purgeDeletedAccounts = async ({ db }: AppContext): Promise<void> => {
   const deletedProfiles = await db.select({ id: profiles.id }).from(profiles).where(isNotNull(profiles.deletedAt))
   for (const { id } of deletedProfiles) {
-    await db.transaction(async (tx) => {
+    await runTransaction(db, async (tx) => {
       await uploadService.deleteUploads(tx, eq(uploads.ownerId, id))
       await tx.delete(profiles).where(eq(profiles.id, id))
     })

@@ -2,6 +2,7 @@ import { and, eq, inArray, notInArray, type SQL } from 'drizzle-orm'
 import type { AppContext } from '../context'
 import type { ArticleSource, SourceEntry } from '../gateways/articleSource'
 import { articles } from '../models/Article'
+import { runTransaction } from '../utils/database'
 import { describeError } from '../utils/errors'
 import { convertEntries } from './articleConversion'
 import { type ArticleRow, saveChangedArticles } from './articleStorage'
@@ -28,7 +29,7 @@ const importArticles = async ({ db, logger }: AppContext, source: ArticleSource)
     throw new Error(`the site returned no readable articles (${parseErrors[0] ?? `entryCount=${entries.length}`})`)
   }
 
-  const { savedCount, deletedCount } = await db.transaction(async (tx) => {
+  const { savedCount, deletedCount } = await runTransaction(db, async (tx) => {
     const { rowCount } = await tx
       .delete(articles)
       .where(and(eq(articles.origin, 'clubSite'), buildRemovalCondition(entries, rows)))

@@ -6,7 +6,7 @@ import { carPhotos } from '../models/CarPhoto'
 import { listings } from '../models/Listing'
 import { serviceRecords } from '../models/ServiceRecord'
 import { uploads } from '../models/Upload'
-import type { Transaction } from '../utils/database'
+import { runTransaction, type Transaction } from '../utils/database'
 import { requireFirstRow } from '../utils/HttpError'
 import { serializePhoto } from '../utils/renditions'
 import { NOW } from '../utils/sqlTime'
@@ -74,7 +74,7 @@ export const saveOwnCar = async (
   input: CarInput,
 ): Promise<OwnCar> => {
   const { photoStorageKeys, ...fields } = input
-  await context.db.transaction(async (tx) => {
+  await runTransaction(context.db, async (tx) => {
     await carRules.assertGarageHasCapacity(tx, ownerId, carId)
     await carRules.assertCarMatchesCatalogue(tx, input)
     // The upsert locks the car row. It returns no row when another member owns `carId`.
@@ -97,7 +97,7 @@ export const saveOwnCar = async (
 
 /** Deletes a car with its photos, listings, service records and receipts. */
 export const deleteOwnCar = ({ db }: AppContext, ownerId: string, carId: string): Promise<void> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     await lockCar(tx, matchOwnCar(ownerId, carId))
     await uploadService.deleteUploads(tx, inArray(uploads.storageKey, await detachPhotos(tx, carId)))
     await serviceRecordService.deleteReceipts(tx, eq(serviceRecords.carId, carId))

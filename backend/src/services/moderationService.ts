@@ -2,6 +2,7 @@ import type { Listing } from '@teledial/domain'
 import { eq } from 'drizzle-orm'
 import type { AppContext } from '../context'
 import { cars } from '../models/Car'
+import { runTransaction } from '../utils/database'
 import { requireFirstRow } from '../utils/HttpError'
 import { updateListingRow, lockListing } from './listingQueries'
 
@@ -12,7 +13,7 @@ export const hideCar = async ({ db }: AppContext, carId: string): Promise<void> 
 
 /** Moves a listing in any status to hidden, which also blocks new listings for its car. */
 export const hideListing = ({ db }: AppContext, listingId: string): Promise<Listing> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     await lockListing(tx, listingId)
     return updateListingRow(tx, listingId, { status: 'hidden' })
   })

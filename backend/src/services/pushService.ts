@@ -5,7 +5,7 @@ import { profiles } from '../models/Profile'
 import { pushMessages } from '../models/PushMessage'
 import { pushTokens } from '../models/PushToken'
 import { sessions } from '../models/Session'
-import type { Transaction } from '../utils/database'
+import { runTransaction, type Transaction } from '../utils/database'
 import { HttpError, requireFirstRow } from '../utils/HttpError'
 import { NOW, subtractFromNow } from '../utils/sqlTime'
 import * as profileService from './profileService'
@@ -30,7 +30,7 @@ export const registerPushToken = (
   { sessionId, profileId }: Member,
   { token, platform }: PushTokenInput,
 ): Promise<void> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     // Account deletion and sign-out lock in the order profile, session, token; any other order would deadlock.
     await profileService.lockProfile(tx, profileId)
     await lockSession(tx, sessionId)

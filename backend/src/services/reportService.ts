@@ -6,6 +6,7 @@ import { cars } from '../models/Car'
 import { models } from '../models/Model'
 import { profiles } from '../models/Profile'
 import { reports } from '../models/Report'
+import { runTransaction } from '../utils/database'
 import { deliverOnce } from '../utils/deliverOnce'
 import { HttpError } from '../utils/HttpError'
 import { enqueueJob } from '../utils/jobQueue'
@@ -22,7 +23,7 @@ export const reportCar = async (
   { reason }: ReportInput,
 ): Promise<void> => {
   await rateLimitService.consumePoint(context, 'REPORT_LIMIT', reporterId)
-  await context.db.transaction(async (tx) => {
+  await runTransaction(context.db, async (tx) => {
     const car = await lockCar(tx, and(eq(cars.id, carId), isCarVisible))
     if (car.ownerId === reporterId) {
       throw new HttpError(409, 'OWN_CAR_REPORT')

@@ -5,7 +5,7 @@ import { cars } from '../models/Car'
 import { receiptPhotos } from '../models/ReceiptPhoto'
 import { serviceRecords } from '../models/ServiceRecord'
 import { uploads } from '../models/Upload'
-import type { Transaction } from '../utils/database'
+import { runTransaction, type Transaction } from '../utils/database'
 import { HttpError, requireFirstRow } from '../utils/HttpError'
 import { serializePhoto, type StoredPhoto } from '../utils/renditions'
 import { aggregateAsJson } from '../utils/sqlJson'
@@ -89,7 +89,7 @@ export const saveServiceRecord = async (
   { receiptStorageKeys, ...fields }: ServiceRecordInput,
 ): Promise<ServiceRecord> => {
   const { ownerId, carId, recordId } = key
-  await context.db.transaction(async (tx) => {
+  await runTransaction(context.db, async (tx) => {
     await lockCar(tx, matchOwnCar(ownerId, carId))
     await assertHistoryHasCapacity(tx, key)
     // The upsert returns no row when `recordId` belongs to another car.
@@ -110,7 +110,7 @@ export const deleteServiceRecord = (
   { db }: AppContext,
   { ownerId, carId, recordId }: ServiceRecordKey,
 ): Promise<void> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     await lockCar(tx, matchOwnCar(ownerId, carId))
     const isRecord = and(eq(serviceRecords.id, recordId), eq(serviceRecords.carId, carId))
     await deleteReceipts(tx, isRecord)

@@ -5,7 +5,7 @@ import type { AppContext } from '../context'
 import { carPhotos } from '../models/CarPhoto'
 import { receiptPhotos } from '../models/ReceiptPhoto'
 import { uploads } from '../models/Upload'
-import type { Transaction } from '../utils/database'
+import { runTransaction, type Transaction } from '../utils/database'
 import { HttpError } from '../utils/HttpError'
 import { enqueueJob } from '../utils/jobQueue'
 import { createRenditions, serializePhoto, type StoredPhoto } from '../utils/renditions'
@@ -84,7 +84,7 @@ export const claimUploads = async (
 
 /** Deletes the uploads that are over a day old and attached to nothing. */
 export const deleteUnattachedUploads = ({ db }: AppContext): Promise<void> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     const isAbandoned = sql`${lt(uploads.createdAt, subtractFromNow(1, 'days'))} and ${isUnattached}`
     await lockUploads(tx, isAbandoned)
     await deleteUploads(tx, isAbandoned)

@@ -2,6 +2,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import { runMigrations } from 'graphile-worker'
 import type { AppContext } from '../context'
 import { MIGRATIONS_DIRECTORY } from '../paths'
+import { connectDatabase } from '../utils/database'
 import { describeError } from '../utils/errors'
 import { createWorkerLogger } from '../utils/jobQueue'
 import { seedArticles } from './seedArticles'
@@ -10,7 +11,9 @@ import { seedCatalogue } from './seedCatalogue'
 const SETUP_LOCK_ID = 928
 
 /** Migrates and seeds the database under an advisory lock, so that several servers can start at once. */
-export const prepareDatabase = async ({ db, logger }: Pick<AppContext, 'db' | 'logger'>): Promise<void> => {
+export const prepareDatabase = async ({ config, logger }: Pick<AppContext, 'config' | 'logger'>): Promise<void> => {
+  // A migration, or the wait for another server's, may take longer than any request.
+  const db = connectDatabase(config.DATABASE_URL, logger, { statement_timeout: 0, query_timeout: 0 })
   const lockClient = await db.$client.connect().catch((error: unknown) => {
     throw new Error(`Cannot connect to the database at DATABASE_URL: ${describeError(error)}`)
   })
@@ -21,7 +24,8 @@ export const prepareDatabase = async ({ db, logger }: Pick<AppContext, 'db' | 'l
     await seedCatalogue(db)
     await seedArticles(db)
   } finally {
-    // Destroying the connection releases its advisory lock.
-    lockClient.release(true)
+    // Closing the connection releases its advisory lock.
+    lockClient.release()
+    await db.$client.end()
   }
 }

@@ -6,7 +6,7 @@ import { DATA_DIRECTORY } from '../paths'
 import { type ArticleRow, listModelIdentities, saveChangedArticles } from '../services/articleStorage'
 import { extractText, sanitizeArticleHtml } from '../utils/articleHtml'
 import { findRelatedModelIds, type ModelIdentity } from '../utils/articleModels'
-import type { Database } from '../utils/database'
+import { type Database, runTransaction } from '../utils/database'
 
 type OriginalArticle = Pick<ArticleRow, 'slug' | 'category' | 'title' | 'excerpt'>
 
@@ -65,7 +65,7 @@ const loadArticleRow = async (article: OriginalArticle, models: ModelIdentity[])
 
 /** Upserts our own articles, and loads the default category mappings if their table is empty. */
 export const seedArticles = (db: Database): Promise<void> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     const models = await listModelIdentities(tx)
     await saveChangedArticles(
       tx,

@@ -5,11 +5,11 @@ import performanceData from '../../data/catalogue/performance.json'
 import { models } from '../models/Model'
 import { modelColours } from '../models/ModelColour'
 import { performanceRecords } from '../models/PerformanceRecord'
-import type { Database } from '../utils/database'
+import { type Database, runTransaction } from '../utils/database'
 
 /** Loads the catalogue into an empty `models` table. After that the club's editors maintain it. */
 export const seedCatalogue = (db: Database): Promise<void> =>
-  db.transaction(async (tx) => {
+  runTransaction(db, async (tx) => {
     if ((await tx.$count(models)) > 0) {
       return
     }

@@ -1,6 +1,7 @@
 import { and, getTableName, isNull, type SQL, sql } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { AppContext } from '../context'
+import { runTransaction } from './database'
 import { describeError } from './errors'
 import { NOW } from './sqlTime'
 
@@ -22,7 +23,7 @@ export const deliverOnce = async (
 ): Promise<void> => {
   const { table, name } = deliveredAtColumn
   try {
-    await db.transaction(async (tx) => {
+    await runTransaction(db, async (tx) => {
       const { rowCount } = await tx
         .update(table)
         .set({ [name]: NOW })
