@@ -1,6 +1,10 @@
-import type { ReactElement, Ref } from 'react'
+import { type ReactElement, type Ref, useRef, useState } from 'react'
 import { type TextInput, useWindowDimensions, View } from 'react-native'
-import { AutocompleteDropdown, type AutocompleteDropdownItem } from 'react-native-autocomplete-dropdown'
+import {
+  AutocompleteDropdown,
+  type AutocompleteDropdownItem,
+  type IAutocompleteDropdownRef,
+} from 'react-native-autocomplete-dropdown'
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, SPACING } from '../../config/theme.config'
 import { createStylesHook, useTheme } from '../../hooks/useTheme'
 import Swatch from '../catalogue/Swatch'
@@ -19,7 +23,6 @@ interface AutocompleteInputProps extends FieldProps {
   ref: Ref<TextInput>
   placeholder: string
   text: string
-  /** Must be memoized: the library closes every open list when any dropdown gets a new array. */
   suggestions: Suggestion[]
   emptyText: string
   onChangeText: (text: string) => void
@@ -51,19 +54,32 @@ const AutocompleteInput = ({
   const inputStyles = useInputStyles()
   const { colors } = useTheme()
   const { fontScale } = useWindowDimensions()
+  const controllerRef = useRef<IAutocompleteDropdownRef>(null)
+  const [isOpen, setIsOpen] = useState(false)
+
+  const selectSuggestion = (suggestion: Suggestion | null): void => {
+    // The library also reports null when it mounts.
+    if (suggestion) {
+      onSelect(suggestion)
+      // It reports only a changed selection, so it must forget this one to report it again.
+      controllerRef.current?.clear()
+    }
+  }
 
   return (
     <Field {...fieldProps}>
       <View>
         <AutocompleteDropdown
           ref={ref}
-          dataSet={suggestions}
+          controller={controllerRef}
+          // A screen's dropdowns share one list, which a closed dropdown would hide whenever its data changed.
+          dataSet={isOpen ? suggestions : null}
+          onOpenSuggestionsList={setIsOpen}
           useFilter={false}
           showChevron={false}
           showClear={false}
           closeOnSubmit
-          // The library also reports null when it mounts.
-          onSelectItem={(suggestion) => suggestion && onSelect(suggestion)}
+          onSelectItem={selectSuggestion}
           renderItem={renderSuggestion}
           emptyResultText={emptyText}
           inputHeight={Math.max(CONTROL_HEIGHT - 2, 36 * fontScale)}
