@@ -15,11 +15,11 @@ import { selectYearSchema } from './yearSchema'
 /** The colour is held as text; `createCarResolver` turns text that names a catalogue colour into its `colourId`. */
 export type CarFormValues = z.input<typeof carInputSchema>
 
-const findColourByText = (model: Model | undefined, colourText: string | null): ModelColour | undefined => {
-  const matches = model?.colours.filter((colour) =>
-    [colour.name, formatColourLabel(colour)].some((name) => name.toLowerCase() === colourText?.toLowerCase()),
-  )
-  return matches?.length === 1 ? matches[0] : undefined
+/** Finds the only colour with the name `colourText`, or else the colour with that label. */
+const findColourByText = (colours: ModelColour[], colourText: string | null): ModelColour | undefined => {
+  const isColourText = (text: string): boolean => text.toLowerCase() === colourText?.toLowerCase()
+  const namedColours = colours.filter(({ name }) => isColourText(name))
+  return namedColours.length === 1 ? namedColours[0] : colours.find((colour) => isColourText(formatColourLabel(colour)))
 }
 
 /** Builds the form values for `car`, or those of a new car. */
@@ -46,7 +46,7 @@ export const createCarResolver =
   (values, context, options) => {
     const model = models.find(({ id }) => id === values.modelId)
     const schema = carInputSchema.safeExtend({ year: selectYearSchema(model) }).transform((input): CarInput => {
-      const colour = findColourByText(model, input.colourText)
+      const colour = findColourByText(model?.colours ?? [], input.colourText)
       return colour ? { ...input, colourId: colour.id, colourText: null } : input
     })
     return zodResolver(schema)(values, context, options)
