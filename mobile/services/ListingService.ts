@@ -1,4 +1,4 @@
-import type { Listing, ListingInput } from '@teledial/domain'
+import { isListingOpen, type Listing, type ListingInput } from '@teledial/domain'
 import type { AxiosResponse } from 'axios'
 import { apiClient } from './apiClient'
 import * as GarageService from './GarageService'
@@ -22,13 +22,17 @@ const cacheListingResponse = async (request: Promise<AxiosResponse<Listing>>): P
   }
 }
 
-/** Creates a draft listing for a car. */
-export const createListing = (carId: string, input: ListingInput): Promise<Listing> =>
-  cacheListingResponse(apiClient.post('/listings', { ...input, carId }))
-
-/** Replaces the fields of a draft or active listing. */
-export const updateListing = (listingId: string, input: ListingInput): Promise<Listing> =>
-  cacheListingResponse(apiClient.put(`/listings/${listingId}`, input))
+/** Replaces the fields of a car's open listing, or creates a draft when it has none. */
+export const saveListing = async (carId: string, input: ListingInput): Promise<Listing> => {
+  // Fetches only after a failure, because a request whose response was lost may have created the draft.
+  const cars = await queryClient.fetchQuery({ ...GarageService.ownCarsQuery, staleTime: Infinity })
+  const listing = cars.find(({ id }) => id === carId)?.listing
+  return cacheListingResponse(
+    listing && isListingOpen(listing)
+      ? apiClient.put(`/listings/${listing.id}`, input)
+      : apiClient.post('/listings', { ...input, carId }),
+  )
+}
 
 /** Publishes, closes or renews a listing. */
 export const applyListingAction = (listingId: string, action: ListingAction): Promise<Listing> =>

@@ -15,8 +15,10 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useFormSubmission } from '../../hooks/useFormSubmission'
 import { translateText } from '../../lang/i18n'
 import * as ListingService from '../../services/ListingService'
+import { getErrorMessage, isRetryableError } from '../../utils/errors'
 import { showToast } from '../../utils/toasts'
 import Caption from '../common/Caption'
+import Notice from '../common/Notice'
 import SubmitButton from '../forms/SubmitButton'
 import ListingFields, { type ListingFormValues } from './ListingFields'
 import ListingSummary from './ListingSummary'
@@ -45,9 +47,7 @@ const ListingForm = ({ car }: ListingFormProps): ReactElement => {
   const closeScreen = useDiscardGuard(form.formState.isDirty)
 
   const saveListing = async (input: ListingInput): Promise<Listing> => {
-    const listing = openListing
-      ? await ListingService.updateListing(openListing.id, input)
-      : await ListingService.createListing(car.id, input)
+    const listing = await ListingService.saveListing(car.id, input)
     // The values are saved even if publishing is then refused, so leaving must not ask to discard them.
     form.reset(form.getValues())
     return listing
@@ -67,11 +67,14 @@ const ListingForm = ({ car }: ListingFormProps): ReactElement => {
     showToast(translateText('listing.published'))
     closeScreen()
   })
+  // Publish is refused when another phone has listed the car, and that listing then replaces the button.
+  const publishRefusal = isRetryableError(publishing.error) ? null : publishing.error
 
   return (
     <>
       <ListingSummary car={car} openListing={openListing} onClosed={closeScreen} />
       <ListingFields control={form.control} />
+      {isActive && publishRefusal && <Notice isError message={getErrorMessage(publishRefusal)} />}
       {isActive ? (
         <SubmitButton label={translateText('listing.saveChanges')} submission={saving} />
       ) : (
