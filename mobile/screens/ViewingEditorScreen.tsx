@@ -20,9 +20,8 @@ const ViewingEditorScreen = ({ navigation, route }: ScreenProps<'ViewingEditor'>
   const saveViewing = (details: ViewingDetails): void => {
     if (viewingId) {
       updateViewingDetails(viewingId, details)
-      navigation.goBack()
     } else {
-      navigation.replace('ViewingChecklist', { viewingId: createViewing(details) })
+      navigation.navigate('ViewingChecklist', { viewingId: createViewing(details) })
     }
   }
 

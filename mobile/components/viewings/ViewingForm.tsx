@@ -3,6 +3,7 @@ import { type Model, viewingInputSchema } from '@teledial/domain'
 import type { ReactElement } from 'react'
 import { FormProvider, type Resolver, useForm } from 'react-hook-form'
 import type { z } from 'zod'
+import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useFormSubmission } from '../../hooks/useFormSubmission'
 import { translateText } from '../../lang/i18n'
 import type { ViewingEditorParams } from '../../navigation/types'
@@ -18,6 +19,7 @@ interface ViewingFormProps {
   models: Model[]
   initialValues: ViewingEditorParams
   submitLabel: string
+  /** Called after the form has closed its screen. */
   onSubmit: (details: ViewingDetails) => void
 }
 
@@ -33,9 +35,11 @@ const ViewingForm = ({ models, initialValues, submitLabel, onSubmit }: ViewingFo
     )
 
   const form = useForm({ resolver, defaultValues: { modelId, year: String(year), transmission, label } })
+  const closeScreen = useDiscardGuard(form.formState.isDirty)
   const submission = useFormSubmission(form, ({ modelId: chosenModelId, ...details }) => {
     const model = findModel(chosenModelId)
     if (model) {
+      closeScreen()
       onSubmit({ ...details, modelSlug: model.slug, modelName: model.name })
     }
   })
