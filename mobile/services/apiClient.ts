@@ -2,7 +2,7 @@ import type { ErrorBody, ItemList } from '@teledial/domain'
 import axios, { AxiosError } from 'axios'
 import { API_URL, REQUEST_TIMEOUT_MS } from '../config/env.config'
 import { translateText } from '../lang/i18n'
-import { useConnectionStore } from '../stores/connectionStore'
+import { recordApiResponse, useConnectionStore } from '../stores/connectionStore'
 import { setSessionToken, useSessionStore } from '../stores/sessionStore'
 import { ApiError } from '../utils/errors'
 import { showErrorToast } from '../utils/toasts'
@@ -27,7 +27,7 @@ const throwApiError = (error: AxiosError<ErrorBody | undefined>): never => {
     const message = translateText(error.code === AxiosError.ETIMEDOUT ? 'errors.timeout' : 'errors.unreachable')
     throw new ApiError(null, { code: 'UNREACHABLE', message })
   }
-  useConnectionStore.setState({ isApiReachable: true })
+  recordApiResponse()
   endSessionIfRejected(error)
   throw new ApiError(response.status, response.data)
 }
@@ -50,7 +50,7 @@ apiClient.interceptors.request.use((config) => {
 })
 
 apiClient.interceptors.response.use((response) => {
-  useConnectionStore.setState({ isApiReachable: true })
+  recordApiResponse()
   return response
 }, throwApiError)
 
