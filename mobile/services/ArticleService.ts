@@ -1,6 +1,7 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
 import type { Article, ArticleSummary } from '@teledial/domain'
 import createLimiter from 'p-limit'
+import { ignoreNotFound } from '../utils/errors'
 import { apiClient, fetchItems } from './apiClient'
 import * as articleBodyCache from './cache/articleBodyCache'
 import { QUERY_KEYS } from './queryClient'
@@ -39,4 +40,4 @@ export const buildBodyQuery = (article: ArticleSummary): UseQueryOptions<string>
 
 /** Downloads the article bodies that the device lacks, for offline reading. */
 export const prefetchBodies = (articles: ArticleSummary[]): Promise<void> =>
-  runExclusively(articleBodyCache.storeBodies, articles, fetchBody)
+  runExclusively(articleBodyCache.storeBodies, articles, (article) => fetchBody(article).catch(ignoreNotFound))

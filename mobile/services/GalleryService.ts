@@ -1,21 +1,20 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query'
 import type { CarDetail, GalleryFilters, GalleryPage } from '@teledial/domain'
 import { hasGalleryFilters } from '../stores/galleryFilterStore'
-import { ApiError } from '../utils/errors'
+import { ignoreNotFound } from '../utils/errors'
 import { apiClient } from './apiClient'
-import { QUERY_KEYS } from './queryClient'
+import { QUERY_KEYS, queryClient } from './queryClient'
 
 type GalleryQuery = UseInfiniteQueryOptions<GalleryPage, Error, InfiniteData<GalleryPage>, QueryKey, string | null>
 
 const fetchCarDetail = async (carId: string): Promise<CarDetail | null> => {
-  try {
-    return (await apiClient.get<CarDetail>(`/cars/${carId}`)).data
-  } catch (error) {
-    if (error instanceof ApiError && error.status === 404) {
-      return null
-    }
-    throw error
+  const response = await apiClient.get<CarDetail>(`/cars/${carId}`).catch(ignoreNotFound)
+  if (!response) {
+    // The cached gallery may still list the car.
+    void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.gallery })
+    return null
   }
+  return response.data
 }
 
 /** Builds the paged gallery query for `filters`. */

@@ -26,5 +26,13 @@ export const getErrorMessage = (error: unknown): string =>
 export const isRetryableError = (error: unknown): boolean =>
   error instanceof ApiError && (error.status === null || error.status >= 500)
 
+/** A rejection handler that turns a 404 into null and rethrows any other error. */
+export const ignoreNotFound = (error: unknown): null => {
+  if (error instanceof ApiError && error.status === 404) {
+    return null
+  }
+  throw error
+}
+
 /** A rejection handler for best-effort work. */
 export const ignoreError = (): undefined => undefined

@@ -6,6 +6,9 @@ const STORAGE_PREFIX = 'article:v1:'
 // Android's AsyncStorage holds 6 MB in all, which the query cache and the viewings share.
 const BUDGET_BYTES = 2_500_000
 
+/** Resolves to null for an article that has been removed since it was listed. */
+type BodyFetcher = (article: ArticleSummary) => Promise<string | null>
+
 const getArticlePrefix = ({ id }: ArticleSummary): string => `${STORAGE_PREFIX}${id}:`
 
 const getStorageKey = (article: ArticleSummary): string => getArticlePrefix(article) + article.bodyHash
@@ -34,10 +37,7 @@ export const readAnyBody = async (article: ArticleSummary): Promise<string | und
 }
 
 /** Stores the bodies that fit the budget and removes the rest. An outdated body stays until its update arrives. */
-export const storeBodies = async (
-  articles: ArticleSummary[],
-  fetchBody: (article: ArticleSummary) => Promise<string>,
-): Promise<void> => {
+export const storeBodies = async (articles: ArticleSummary[], fetchBody: BodyFetcher): Promise<void> => {
   const selectedArticles = selectWithinBudget(articles)
   const storedKeys = await cacheStorage.listKeys(STORAGE_PREFIX)
   const selectedPrefixes = selectedArticles.map(getArticlePrefix)
@@ -45,9 +45,11 @@ export const storeBodies = async (
     storedKeys.filter((key) => !selectedPrefixes.some((prefix) => key.startsWith(prefix))),
   )
 
-  for (const article of selectedArticles) {
-    if (!storedKeys.includes(getStorageKey(article))) {
-      await cacheStorage.writeValue(getStorageKey(article), await fetchBody(article))
+  const missingArticles = selectedArticles.filter((article) => !storedKeys.includes(getStorageKey(article)))
+  for (const article of missingArticles) {
+    const body = await fetchBody(article)
+    if (body !== null) {
+      await cacheStorage.writeValue(getStorageKey(article), body)
       await cacheStorage.removeValues(storedKeys.filter((key) => key.startsWith(getArticlePrefix(article))))
     }
   }
