@@ -4,7 +4,7 @@ import { ignoreError } from '../../utils/errors'
 // Everything here can be fetched again, so no storage failure is allowed to fail a screen.
 
 // Android cannot read back a value of over 2 MB, although it accepts the write.
-const MAX_VALUE_LENGTH = 1_500_000
+const MAX_VALUE_BYTES = 1_500_000
 
 /** Lists the stored keys that start with `prefix`. */
 export const listKeys = async (prefix: string): Promise<string[]> => {
@@ -21,7 +21,7 @@ export const readValue = <Value>(key: string): Promise<Value | undefined> =>
 /** Writes a value as JSON unless it is too large to read back. */
 export const writeValue = async (key: string, value: unknown): Promise<void> => {
   const json = JSON.stringify(value)
-  if (json.length <= MAX_VALUE_LENGTH) {
+  if (new TextEncoder().encode(json).length <= MAX_VALUE_BYTES) {
     await AsyncStorage.setItem(key, json).catch(ignoreError)
   }
 }
