@@ -29,6 +29,7 @@ const createNativeProjects = (directory, settings) =>
     displayName: `${directory} (${platform})`,
     preset: `jest-expo/${platform}`,
     rootDir: path.join(__dirname, directory),
+    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
     transformIgnorePatterns: [`/node_modules/(?!${NATIVE_PACKAGES})`],
     moduleNameMapper: {
       // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
@@ -44,7 +45,11 @@ module.exports = {
     createNodeProject('packages/domain'),
     createNodeProject('backend'),
     createNodeProject('e2e/builds'),
-    ...createNativeProjects('mobile', { testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'] }),
+    ...createNativeProjects('mobile'),
+    ...createNativeProjects('e2e', {
+      testEnvironment: '<rootDir>/support/environment.js',
+      setupFilesAfterEnv: ['<rootDir>/support/nativeModules.ts', '<rootDir>/support/lifecycle.ts'],
+    }),
   ],
   testTimeout: 30_000,
 }
