@@ -52,4 +52,6 @@ module.exports = {
     }),
   ],
   testTimeout: 30_000,
+  // A worker's memory grows with each test file that loads the whole app, so a large worker is restarted.
+  workerIdleMemoryLimit: '700MB',
 }

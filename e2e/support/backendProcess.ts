@@ -61,6 +61,8 @@ const serveUntilStopped = async (environment) => {
 
   await stopRequest
   await server.stop()
+  // The pool's sockets may still be closing when the database is dropped, which would be logged as an outage.
+  context.logger.silent = true
 }
 
 const runBackend = async (publicUrl) => {
