@@ -4,8 +4,8 @@ import { fetchPushMessages } from '../support/requests'
 export const publishListing = (server, listing) =>
   server.api.post(`/api/listings/${listing.id}/publish`).set(listing.owner.authHeader)
 
-export const uploadPhoto = async (server, member) => {
-  const content = await createImage({ width: 600, height: 400 }).jpeg().toBuffer()
+export const uploadPhoto = async (server, member, content?) => {
+  content ??= await createImage({ width: 600, height: 400 }).jpeg().toBuffer()
   return server.api.post('/api/photos').set(member.authHeader).attach('photo', content, 'photo.jpg')
 }
 

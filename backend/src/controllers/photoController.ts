@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises'
 import type { Request, Response } from 'express'
 import * as uploadService from '../services/uploadService'
 import { HttpError } from '../utils/HttpError'
@@ -8,5 +9,9 @@ export const uploadPhoto = async (req: Request, res: Response): Promise<void> =>
   if (!req.file) {
     throw new HttpError(400, 'PHOTO_MISSING', { field: 'photo' })
   }
-  res.status(201).json(await uploadService.createUpload(getContext(req), getProfileId(req), req.file.buffer))
+  const { path: temporaryPath } = req.file
+  const photo = await uploadService
+    .createUploadFromFile(getContext(req), getProfileId(req), temporaryPath)
+    .finally(() => rm(temporaryPath, { force: true }))
+  res.status(201).json(photo)
 }

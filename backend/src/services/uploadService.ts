@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
+import { readFile } from 'node:fs/promises'
 import type { Photo } from '@teledial/domain'
 import { and, eq, inArray, lt, type SQL, sql } from 'drizzle-orm'
+import createLimiter from 'p-limit'
 import type { AppContext } from '../context'
 import { carPhotos } from '../models/CarPhoto'
 import { receiptPhotos } from '../models/ReceiptPhoto'
@@ -22,6 +24,8 @@ interface UploadClaim {
 }
 
 export const STORED_PHOTO_COLUMNS = { storageKey: uploads.storageKey, width: uploads.width, height: uploads.height }
+
+const limitFilesInMemory = createLimiter(2)
 
 const isUnattached = sql`(
   not exists (select from ${carPhotos} where ${carPhotos.storageKey} = ${uploads.storageKey})
@@ -46,6 +50,10 @@ export const createUpload = async (context: AppContext, ownerId: string, content
   await db.insert(uploads).values({ ...photo, ownerId })
   return serializePhoto(config.PUBLIC_URL, photo)
 }
+
+/** Calls `createUpload` with the content of `filePath`, which stays on disk while other uploads are processed. */
+export const createUploadFromFile = (context: AppContext, ownerId: string, filePath: string): Promise<Photo> =>
+  limitFilesInMemory(async () => createUpload(context, ownerId, await readFile(filePath)))
 
 /** Deletes the uploads that match `condition` and enqueues the deletion of their files. */
 export const deleteUploads = async (tx: Transaction, condition: SQL): Promise<void> => {

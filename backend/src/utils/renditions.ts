@@ -1,6 +1,6 @@
 import { type Photo, PHOTO_LONG_EDGE_PIXELS } from '@teledial/domain'
 import createLimiter from 'p-limit'
-import sharp, { type ResizeOptions, type Sharp } from 'sharp'
+import sharp, { type OutputInfo, type ResizeOptions, type Sharp } from 'sharp'
 import { HttpError } from './HttpError'
 
 export const RENDITION_NAMES = ['large.jpg', 'medium.webp', 'thumbnail.webp'] as const
@@ -19,8 +19,8 @@ const ACCEPTED_SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}574542
 const SIGNATURE_BYTE_COUNT = 12
 const MAX_MEGAPIXELS = 50
 
-// A decoded photo can take hundreds of megabytes, so the decoder's concurrency bounds the server's memory.
-const limitConcurrency = createLimiter(2)
+// Decoding one photo can take hundreds of megabytes.
+const limitDecoding = createLimiter(1)
 
 // Each upload is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false)
@@ -47,9 +47,9 @@ const assertPhotoIsAccepted = async (content: Buffer): Promise<void> => {
   }
 }
 
-const encodeRenditions = async (content: Buffer): Promise<Renditions> => {
-  // Raw sRGB pixels carry no metadata. Some phones write JPEGs with harmless decoder warnings.
-  const { data: pixels, info } = await sharp(content, { autoOrient: true, failOn: 'error' })
+// Raw sRGB pixels carry no metadata. Some phones write JPEGs with harmless decoder warnings.
+const decodePixels = (content: Buffer): Promise<{ data: Buffer; info: OutputInfo }> =>
+  sharp(content, { autoOrient: true, failOn: 'error' })
     .resize(createResizeOptions(PHOTO_LONG_EDGE_PIXELS))
     .flatten({ background: 'white' })
     .toColourspace('srgb')
@@ -57,6 +57,8 @@ const encodeRenditions = async (content: Buffer): Promise<Renditions> => {
     .toBuffer({ resolveWithObject: true })
     .catch(rejectUnreadablePhoto)
 
+const encodeRenditions = async (content: Buffer): Promise<Renditions> => {
+  const { data: pixels, info } = await limitDecoding(decodePixels, content)
   const { width, height, channels } = info
   const loadPixels = (): Sharp => sharp(pixels, { raw: { width, height, channels } })
   const [large, medium, thumbnail] = await Promise.all([
@@ -70,7 +72,7 @@ const encodeRenditions = async (content: Buffer): Promise<Renditions> => {
 /** Validates an uploaded image and encodes it upright, in sRGB, on white and without metadata. */
 export const createRenditions = async (content: Buffer): Promise<Renditions> => {
   await assertPhotoIsAccepted(content)
-  return limitConcurrency(encodeRenditions, content)
+  return encodeRenditions(content)
 }
 
 /** Adds the absolute rendition URLs to a stored photo. */
