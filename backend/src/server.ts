@@ -1,14 +1,16 @@
 import { once } from 'node:events'
 import { mkdir } from 'node:fs/promises'
-import { createServer, type RequestListener, type Server } from 'node:http'
+import type { Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { setImmediate, setTimeout } from 'node:timers/promises'
+import type { Express } from 'express'
 import type { Runner } from 'graphile-worker'
 import { createApp } from './app'
 import type { AppContext } from './context'
 import { startJobRunner } from './jobs/jobRunner'
 import { prepareDatabase } from './setup/prepareDatabase'
 import type { Database } from './utils/database'
+import { closeHttpServer, createHttpServer } from './utils/httpServer'
 import { enqueueJob } from './utils/jobQueue'
 
 // Shorter than the ten seconds after which Docker sends SIGKILL.
@@ -18,13 +20,6 @@ export interface RunningServer {
   port: number
   /** Waits, up to the shutdown timeout, for the requests and jobs in progress, and closes the pool. Idempotent. */
   stop: () => Promise<void>
-}
-
-const closeHttpServer = async (httpServer: Server): Promise<void> => {
-  // close() ends only the idle connections. These limits end the others, which a proxy would keep reusing.
-  httpServer.maxRequestsPerSocket = 1
-  httpServer.keepAliveTimeout = 1
-  await once(httpServer.close(), 'close')
 }
 
 const closePool = async (db: Database): Promise<void> => {
@@ -46,16 +41,13 @@ const stopServer = async ({ db, logger }: AppContext, httpServer: Server, jobRun
 }
 
 /** Prepares the database, enqueues an article sync, serves `app` and runs the job queue. */
-export const startServer = async (
-  context: AppContext,
-  app: RequestListener = createApp(context),
-): Promise<RunningServer> => {
+export const startServer = async (context: AppContext, app: Express = createApp(context)): Promise<RunningServer> => {
   const { config, db, logger } = context
   await mkdir(config.MEDIA_DIRECTORY, { recursive: true })
   await prepareDatabase(context)
   await enqueueJob(db, 'syncArticles')
 
-  const httpServer = createServer(app)
+  const httpServer = createHttpServer(app)
   await once(httpServer.listen(config.PORT, config.HOST), 'listening')
   const { port } = httpServer.address() as AddressInfo
   const jobRunner = await startJobRunner(context)

@@ -6,6 +6,7 @@ import { cars } from '../models/Car'
 import { models } from '../models/Model'
 import { modelColours } from '../models/ModelColour'
 import { performanceRecords } from '../models/PerformanceRecord'
+import { getPreparedQuery } from '../utils/preparedQueries'
 import { aggregateAsJson } from '../utils/sqlJson'
 import { isCarVisible } from './carVisibility'
 
@@ -16,25 +17,26 @@ export const selectPerformanceRecords = (modelId: AnyPgColumn): SQL<PerformanceR
 )`
 
 /** Lists the models in catalogue order, each with its colours, performance records and count of visible cars. */
-export const listModels = ({ db }: AppContext): Promise<Model[]> => {
-  const carCounts = db
-    .select({ modelId: cars.modelId, carCount: count().as('car_count') })
-    .from(cars)
-    .where(isCarVisible)
-    .groupBy(cars.modelId)
-    .as('car_counts')
+export const listModels = ({ db }: AppContext): Promise<Model[]> =>
+  getPreparedQuery(db, 'listModels', () => {
+    const carCounts = db
+      .select({ modelId: cars.modelId, carCount: count().as('car_count') })
+      .from(cars)
+      .where(isCarVisible)
+      .groupBy(cars.modelId)
+      .as('car_counts')
 
-  return db
-    .select({
-      ...getTableColumns(models),
-      colours: sql<ModelColour[]>`(
+    return db
+      .select({
+        ...getTableColumns(models),
+        colours: sql<ModelColour[]>`(
         select ${aggregateAsJson(getTableColumns(modelColours), modelColours.name)}
         from ${modelColours} where ${eq(modelColours.modelId, models.id)}
       )`,
-      performanceRecords: selectPerformanceRecords(models.id),
-      carCount: sql`coalesce(${carCounts.carCount}, 0)`.mapWith(Number),
-    })
-    .from(models)
-    .leftJoin(carCounts, eq(carCounts.modelId, models.id))
-    .orderBy(models.sortOrder)
-}
+        performanceRecords: selectPerformanceRecords(models.id),
+        carCount: sql`coalesce(${carCounts.carCount}, 0)`.mapWith(Number),
+      })
+      .from(models)
+      .leftJoin(carCounts, eq(carCounts.modelId, models.id))
+      .orderBy(models.sortOrder)
+  }).execute()

@@ -1,14 +1,53 @@
-import { GALLERY_PAGE_SIZE, type GalleryFilters, type GalleryPage } from '@teledial/domain'
-import { and, desc, eq, isNotNull, lte, sql } from 'drizzle-orm'
+import { GALLERY_PAGE_SIZE, type GalleryCar, type GalleryFilters, type GalleryPage } from '@teledial/domain'
+import { and, desc, eq, isNotNull, lte, type SQL, sql } from 'drizzle-orm'
 import type { AppContext } from '../context'
 import { cars } from '../models/Car'
 import { carPhotos } from '../models/CarPhoto'
 import { listings } from '../models/Listing'
 import { encodeGalleryCursor, type GalleryCursor } from '../utils/galleryCursor'
-import { serializePhoto } from '../utils/renditions'
+import { requireFirstRow } from '../utils/HttpError'
+import { getPreparedQuery } from '../utils/preparedQueries'
+import { serializePhoto, type StoredPhoto } from '../utils/renditions'
+import { buildJsonObject } from '../utils/sqlJson'
 import { CAR_BASE_COLUMNS, CAR_PHOTO_COLUMNS } from './carQueries'
 import { isCarVisible, isOwnerNotBlockedBy } from './carVisibility'
 import { isActiveListingOfCar } from './listingQueries'
+
+interface GalleryRow {
+  createdAt: string
+  car: Omit<GalleryCar, 'coverPhoto'> & { coverPhoto: StoredPhoto | null }
+}
+
+/** The condition that each request parameter adds when it is set. */
+const CONDITIONS = {
+  viewerId: isOwnerNotBlockedBy(sql.placeholder('viewerId')),
+  cursorId: sql`(${cars.createdAt}, ${cars.id}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
+  modelId: eq(cars.modelId, sql.placeholder('modelId')),
+  year: eq(cars.year, sql.placeholder('year')),
+  transmission: eq(cars.transmission, sql.placeholder('transmission')),
+  forSale: isNotNull(listings.priceGbp),
+  maxPriceGbp: lte(listings.priceGbp, sql.placeholder('maxPriceGbp')),
+} satisfies Record<keyof GalleryFilters | 'viewerId' | 'cursorId', SQL>
+
+const PARAMETER_NAMES = Object.keys(CONDITIONS) as (keyof typeof CONDITIONS)[]
+
+// Parsing one JSON value takes less of this process's time than mapping twelve columns of each row.
+const CAR_JSON = buildJsonObject({
+  ...CAR_BASE_COLUMNS,
+  coverPhoto: sql`(
+    select ${buildJsonObject(CAR_PHOTO_COLUMNS)}
+    from ${carPhotos} where ${eq(carPhotos.carId, cars.id)} and ${carPhotos.position} = 0
+  )`,
+  listing: sql`case when ${CONDITIONS.forSale} then ${buildJsonObject({ priceGbp: listings.priceGbp })} end`,
+})
+
+// Drizzle's limit() binds its value, which makes PostgreSQL plan a prepared statement again for each call.
+const selectPageRows = (conditions: SQL[]): SQL => sql`
+  select ${cars.createdAt} as "createdAt", ${CAR_JSON} as car
+  from ${cars} left join ${listings} on ${isActiveListingOfCar}
+  where ${and(isCarVisible, ...conditions)}
+  order by ${desc(cars.createdAt)}, ${desc(cars.id)}
+  limit ${sql.raw(String(GALLERY_PAGE_SIZE + 1))}`
 
 /** Returns one page of the cars that `viewerId` can see, newest first. */
 export const getGalleryPage = async (
@@ -16,38 +55,27 @@ export const getGalleryPage = async (
   viewerId: string | null,
   { cursor, ...filters }: GalleryFilters & { cursor?: GalleryCursor },
 ): Promise<GalleryPage> => {
-  const rows = await db
-    .select({
-      ...CAR_BASE_COLUMNS,
-      createdAt: cars.createdAt,
-      coverPhoto: CAR_PHOTO_COLUMNS,
-      listing: { priceGbp: listings.priceGbp },
-    })
-    .from(cars)
-    .leftJoin(carPhotos, and(eq(carPhotos.carId, cars.id), eq(carPhotos.position, 0)))
-    .leftJoin(listings, isActiveListingOfCar)
-    .where(
-      and(
-        isCarVisible,
-        viewerId ? isOwnerNotBlockedBy(viewerId) : undefined,
-        cursor ? sql`(${cars.createdAt}, ${cars.id}) < (${cursor.createdAt}, ${cursor.id})` : undefined,
-        filters.modelId ? eq(cars.modelId, filters.modelId) : undefined,
-        filters.year ? eq(cars.year, filters.year) : undefined,
-        filters.transmission ? eq(cars.transmission, filters.transmission) : undefined,
-        filters.forSale ? isNotNull(listings.id) : undefined,
-        filters.maxPriceGbp ? lte(listings.priceGbp, filters.maxPriceGbp) : undefined,
-      ),
-    )
-    .orderBy(desc(cars.createdAt), desc(cars.id))
-    .limit(GALLERY_PAGE_SIZE + 1)
+  const parameters = { ...filters, viewerId, cursorId: cursor?.id, cursorTime: cursor?.createdAt }
+  const setNames = PARAMETER_NAMES.filter((name) => parameters[name])
+
+  // One statement per combination of parameters, named by their indexes because a name is limited to 63 characters.
+  const statementName = `getGalleryPage${setNames.map((name) => PARAMETER_NAMES.indexOf(name)).join('')}`
+  const query = getPreparedQuery(db, statementName, () =>
+    db
+      .select({ rows: sql<GalleryRow[]>`coalesce(json_agg(page), '[]')` })
+      .from(sql`(${selectPageRows(setNames.map((name) => CONDITIONS[name]))}) page`),
+  )
+  const { rows } = requireFirstRow(await query.execute(parameters))
 
   const pageRows = rows.slice(0, GALLERY_PAGE_SIZE)
-  const lastRow = pageRows.at(-1)
+  const cursorRow = rows.length > GALLERY_PAGE_SIZE ? pageRows.at(-1) : undefined
   return {
-    items: pageRows.map(({ createdAt, coverPhoto, ...car }) => ({
+    items: pageRows.map(({ car }) => ({
       ...car,
-      coverPhoto: coverPhoto && serializePhoto(config.PUBLIC_URL, coverPhoto),
+      coverPhoto: car.coverPhoto && serializePhoto(config.PUBLIC_URL, car.coverPhoto),
     })),
-    nextCursor: lastRow && rows.length > GALLERY_PAGE_SIZE ? encodeGalleryCursor(lastRow) : null,
+    nextCursor: cursorRow
+      ? encodeGalleryCursor({ createdAt: new Date(cursorRow.createdAt), id: cursorRow.car.id })
+      : null,
   }
 }

@@ -5,6 +5,7 @@ import { authUsers } from '../models/AuthUser'
 import { profiles } from '../models/Profile'
 import type { Transaction } from '../utils/database'
 import { requireFirstRow } from '../utils/HttpError'
+import { getPreparedQuery } from '../utils/preparedQueries'
 
 /** The profile fields that decide what a member may do. */
 export const AUTHORIZATION_COLUMNS = {
@@ -27,8 +28,8 @@ export const lockProfile = async (tx: Transaction, profileId: string): Promise<v
 
 /** Returns the member's own profile. */
 export const getProfile = async ({ db, config }: AppContext, profileId: string): Promise<Profile> => {
-  const profile = requireFirstRow(
-    await db
+  const query = getPreparedQuery(db, 'getProfile', () =>
+    db
       .select({
         id: profiles.id,
         email: authUsers.email,
@@ -40,8 +41,9 @@ export const getProfile = async ({ db, config }: AppContext, profileId: string):
       })
       .from(profiles)
       .innerJoin(authUsers, eq(authUsers.id, profiles.authUserId))
-      .where(eq(profiles.id, profileId)),
+      .where(eq(profiles.id, sql.placeholder('profileId'))),
   )
+  const profile = requireFirstRow(await query.execute({ profileId }))
   return { ...profile, supportEmail: config.SUPPORT_EMAIL, createdAt: profile.createdAt.toISOString() }
 }
 

@@ -1,5 +1,5 @@
 import type { PushTokenInput, StoredPushMessage } from '@teledial/domain'
-import { and, eq, gt, isNull, ne, not, or } from 'drizzle-orm'
+import { and, eq, gt, isNull, ne, not, or, sql } from 'drizzle-orm'
 import type { AppContext } from '../context'
 import { profiles } from '../models/Profile'
 import { pushMessages } from '../models/PushMessage'
@@ -7,6 +7,7 @@ import { pushTokens } from '../models/PushToken'
 import { sessions } from '../models/Session'
 import { runTransaction, type Transaction } from '../utils/database'
 import { HttpError, requireFirstRow } from '../utils/HttpError'
+import { getPreparedQuery } from '../utils/preparedQueries'
 import { NOW, subtractFromNow } from '../utils/sqlTime'
 import * as profileService from './profileService'
 import { isInEventAudience, isInListingAudience } from './pushAudience'
@@ -49,20 +50,22 @@ export const registerPushToken = (
 
 /** Lists the session's unacknowledged messages whose audience still includes the member. */
 export const listPendingMessages = ({ db }: AppContext, sessionId: string): Promise<StoredPushMessage[]> =>
-  db
-    .select({ id: pushMessages.id, title: pushMessages.title, body: pushMessages.body, data: pushMessages.data })
-    .from(pushMessages)
-    .innerJoin(pushTokens, eq(pushTokens.id, pushMessages.pushTokenId))
-    .innerJoin(profiles, eq(profiles.id, pushTokens.profileId))
-    .where(
-      and(
-        eq(pushTokens.sessionId, sessionId),
-        isNull(pushMessages.acknowledgedAt),
-        isMessageUnexpired,
-        or(isInEventAudience(pushMessages.subjectId), isInListingAudience(pushMessages.subjectId)),
-      ),
-    )
-    .orderBy(pushMessages.createdAt)
+  getPreparedQuery(db, 'listPendingMessages', () =>
+    db
+      .select({ id: pushMessages.id, title: pushMessages.title, body: pushMessages.body, data: pushMessages.data })
+      .from(pushMessages)
+      .innerJoin(pushTokens, eq(pushTokens.id, pushMessages.pushTokenId))
+      .innerJoin(profiles, eq(profiles.id, pushTokens.profileId))
+      .where(
+        and(
+          eq(pushTokens.sessionId, sql.placeholder('sessionId')),
+          isNull(pushMessages.acknowledgedAt),
+          isMessageUnexpired,
+          or(isInEventAudience(pushMessages.subjectId), isInListingAudience(pushMessages.subjectId)),
+        ),
+      )
+      .orderBy(pushMessages.createdAt),
+  ).execute({ sessionId })
 
 /** Records that the session's device has shown the message. */
 export const acknowledgeMessage = async ({ db }: AppContext, sessionId: string, messageId: string): Promise<void> => {

@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm'
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 
 type TimeUnit = 'minutes' | 'hours' | 'days'
 
@@ -10,3 +10,7 @@ export const addToNow = (amount: number, unit: TimeUnit): SQL => sql`now() + ${`
 
 /** Builds an SQL expression for the time `amount` units ago. */
 export const subtractFromNow = (amount: number, unit: TimeUnit): SQL => addToNow(-amount, unit)
+
+/** Builds an SQL expression that formats `time` as `Date.toISOString` does. */
+export const formatAsIsoTime = (time: SQLWrapper): SQL<string> =>
+  sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
