@@ -12,6 +12,7 @@ import { createApp } from '../../src/app'
 import { parseConfig } from '../../src/config/env.config'
 import { createContext } from '../../src/context'
 import { prepareDatabase } from '../../src/setup/prepareDatabase'
+import { createHttpServer } from '../../src/utils/httpServer'
 
 // Importing this module gives a test file its own database, media directory, SMTP server and app, with no job runner.
 
@@ -47,7 +48,7 @@ beforeAll(async () => {
   context = createContext(parseConfig(environment), createRecordingLogger())
   await prepareDatabase(context)
 
-  httpServer = createApp(context).listen(0, '127.0.0.1')
+  httpServer = createHttpServer(createApp(context)).listen(0, '127.0.0.1')
   await once(httpServer, 'listening')
   api = supertest(httpServer)
 })
