@@ -67,7 +67,7 @@ describe('Gallery', () => {
     ['Model', '928 GTS'],
     ['Year', '1993'],
     ['Gearbox', 'Automatic'],
-    ['Maximum price', 'Up to £20,000'],
+    ['Price', 'Up to £20,000'],
   ])('filters by %s', async (filterName, optionName) => {
     await Promise.all([
       createCarForSale({ transmission: 'manual' }),

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { CAR_TITLE, createCar, fetchOwnCars } from '../support/factories'
 import { launchAtCarAction, launchAtTab } from '../support/flows'
 import { enterText, goBack, pressButton } from '../support/interactions'
+import { phone } from '../support/phone'
 
 describe.each([
   ['car', ['Add a car'], 'Public notes (optional)'],
@@ -51,5 +52,16 @@ describe('leaving an editor', () => {
 
     expect(await screen.findByRole('heading', { name: 'My cars' })).toBeOnTheScreen()
     expect(await fetchOwnCars(car.owner)).toMatchObject([{ photos: car.photos }])
+  })
+})
+
+describe('saving an editor', () => {
+  it('waits while picked photos are being resized', async () => {
+    phone.gateways.photoPicker.pickPhotos.mockReturnValue(new Promise(() => undefined))
+    await launchAtCarAction(await createCar(), 'Edit')
+
+    fireEvent.press(screen.getByRole('button', { name: 'Add photos' }))
+
+    expect(await screen.findByRole('button', { name: 'Save', disabled: true })).toBeOnTheScreen()
   })
 })

@@ -164,6 +164,16 @@ describe('editing a car', () => {
     expect(await screen.findByText('No cars yet — add yours')).toBeOnTheScreen()
     expect(await fetchOwnCars(car.owner)).toEqual([])
   })
+
+  it('returns to My cars after deleting a car from its detail', async () => {
+    await launchAtCarDetail({ member: (await createCar()).owner })
+    await pressButton(`Edit, ${CAR_TITLE}`)
+
+    await pressButton('Delete car')
+    await pressButton('Yes, delete it')
+
+    expect(await screen.findByText('No cars yet — add yours')).toBeOnTheScreen()
+  })
 })
 
 describe('the model picker', () => {

@@ -17,6 +17,7 @@ export const LIGHT_COLORS = {
   background: '#F3F5F6',
   surface: '#FFFFFF',
   surfaceMuted: '#E7ECEE',
+  drawingBackdrop: '#E7ECEE',
   border: '#D8DEE1',
   outline: '#7C8890',
   overlay: 'rgba(21, 24, 27, 0.82)',
@@ -41,6 +42,8 @@ export const DARK_COLORS: Colors = {
   background: '#0E1417',
   surface: '#182126',
   surfaceMuted: '#2C3A41',
+  // Light enough to show a black car and its tyres.
+  drawingBackdrop: '#5B6A72',
   border: '#2C3A41',
 }
 
@@ -48,6 +51,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 }
 export const BORDER_RADIUS = 10
 export const MIN_TARGET_SIZE = 44
 export const CONTROL_HEIGHT = 52
+export const TAB_BAR_HEIGHT = 56
+/** Above this font scale, columns stack, and text that covers other content stops growing. */
+export const LARGE_FONT_SCALE = 1.3
 export const PHOTO_ASPECT_RATIO = 3 / 2
 
 export const TEXT_VARIANTS = {

@@ -60,8 +60,8 @@ export const nativePhotoPicker: PhotoPicker = {
 
     const selection: PhotoSelection = { photos: [] }
     for (const asset of assets ?? []) {
-      // The picker's file is an exact copy of the original, whereas asset.fileSize can be missing or 0.
-      if (new File(asset.uri).size > MAX_PHOTO_BYTES) {
+      // asset.fileSize can be missing or 0. The picker's file is an exact copy of the original.
+      if ((asset.fileSize || new File(asset.uri).size) > MAX_PHOTO_BYTES) {
         selection.rejection = 'tooLarge'
         continue
       }

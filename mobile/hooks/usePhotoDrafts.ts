@@ -1,9 +1,11 @@
 import type { Photo } from '@teledial/domain'
 import { randomUUID } from 'expo-crypto'
 import { useRef, useState } from 'react'
-import type { LocalPhoto } from '../gateways/photoPicker'
+import { useGateways } from '../context/GatewayContext'
+import type { LocalPhoto, PhotoRejection } from '../gateways/photoPicker'
 import * as PhotoService from '../services/PhotoService'
 import { getErrorMessage, ignoreError } from '../utils/errors'
+import { useSingleMutation } from './useSingleMutation'
 
 /** A photo in an editor. For a photo that was already saved, `id` is its storage key and there is no `localPhoto`. */
 export interface PhotoDraft {
@@ -19,7 +21,11 @@ export interface PhotoDraft {
 export interface PhotoDrafts {
   drafts: PhotoDraft[]
   isDirty: boolean
-  addPhotos: (photos: LocalPhoto[]) => void
+  isFull: boolean
+  /** True until the picked photos are resized and have become drafts, so a save now would miss them. */
+  isPicking: boolean
+  rejection: PhotoRejection | undefined
+  pickPhotos: () => void
   removePhoto: (draft: PhotoDraft) => void
   movePhotoEarlier: (draft: PhotoDraft) => void
   /** Waits for running uploads, repeats failed ones, and resolves to the storage keys in order. */
@@ -27,7 +33,8 @@ export interface PhotoDrafts {
 }
 
 /** Holds an editor's photos, and uploads each as soon as it is added. */
-export const usePhotoDrafts = (savedPhotos: Photo[] = []): PhotoDrafts => {
+export const usePhotoDrafts = (maxCount: number, savedPhotos: Photo[] = []): PhotoDrafts => {
+  const { photoPicker } = useGateways()
   const [initialDrafts] = useState(() =>
     savedPhotos.map((photo): PhotoDraft => ({ id: photo.storageKey, previewUri: photo.thumbnailUrl })),
   )
@@ -59,15 +66,23 @@ export const usePhotoDrafts = (savedPhotos: Photo[] = []): PhotoDrafts => {
     return upload
   }
 
-  return {
-    drafts,
-    isDirty: drafts.length !== initialDrafts.length || drafts.some((draft, index) => draft !== initialDrafts[index]),
-    addPhotos: (photos) => {
+  const picking = useSingleMutation({
+    mutationFn: () => photoPicker.pickPhotos(maxCount - drafts.length),
+    onSuccess: ({ photos }) => {
       const newDrafts = photos.map((localPhoto) => ({ id: randomUUID(), previewUri: localPhoto.uri, localPhoto }))
       setDrafts((current) => [...current, ...newDrafts])
       // Each draft shows its own failure.
       Promise.all(newDrafts.map(getStorageKey)).catch(ignoreError)
     },
+  })
+
+  return {
+    drafts,
+    isDirty: drafts.length !== initialDrafts.length || drafts.some((draft, index) => draft !== initialDrafts[index]),
+    isFull: drafts.length >= maxCount,
+    isPicking: picking.isPending,
+    rejection: picking.data?.rejection,
+    pickPhotos: picking.runMutation,
     removePhoto: ({ id }) => setDrafts((current) => current.filter((draft) => draft.id !== id)),
     movePhotoEarlier: ({ id }) =>
       setDrafts((current) => {

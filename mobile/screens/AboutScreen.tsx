@@ -1,11 +1,8 @@
 import Constants from 'expo-constants'
 import type { ReactElement } from 'react'
-import AppLogo from '../components/account/AppLogo'
+import LogoHeading from '../components/account/LogoHeading'
 import AppText from '../components/common/AppText'
-import Caption from '../components/common/Caption'
 import Card from '../components/common/Card'
-import Column from '../components/common/Column'
-import Row from '../components/common/Row'
 import Section from '../components/common/Section'
 import ScrollScreen from '../components/layout/ScrollScreen'
 import { translateText } from '../lang/i18n'
@@ -14,13 +11,10 @@ import { translateText } from '../lang/i18n'
 const AboutScreen = (): ReactElement => (
   <ScrollScreen>
     <Card>
-      <Row gap="lg">
-        <AppLogo />
-        <Column isFlexible>
-          <AppText variant="title">{translateText('about.name')}</AppText>
-          <Caption>{translateText('about.version', { version: Constants.expoConfig?.version ?? '' })}</Caption>
-        </Column>
-      </Row>
+      <LogoHeading
+        title={translateText('about.name')}
+        subtitle={translateText('about.version', { version: Constants.expoConfig?.version ?? '' })}
+      />
       <AppText>{translateText('about.description')}</AppText>
     </Card>
     <Section title={translateText('about.sourcesTitle')}>

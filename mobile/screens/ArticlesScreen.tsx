@@ -3,10 +3,10 @@ import type { ArticleSummary } from '@teledial/domain'
 import { type ReactElement, useState } from 'react'
 import type { ListRenderItem } from 'react-native'
 import ArticleCard from '../components/articles/ArticleCard'
+import ChipScroller from '../components/common/ChipScroller'
 import ChoiceChip from '../components/common/ChoiceChip'
 import Column from '../components/common/Column'
 import EmptyState from '../components/common/EmptyState'
-import Row from '../components/common/Row'
 import SearchBox from '../components/forms/SearchBox'
 import ListScreen from '../components/layout/ListScreen'
 import { translateText } from '../lang/i18n'
@@ -35,7 +35,7 @@ const ArticlesScreen = (): ReactElement => {
       ListHeaderComponent={
         <Column gap="md">
           <SearchBox label={translateText('articles.search')} text={searchText} onChangeText={setSearchText} />
-          <Row canWrap>
+          <ChipScroller>
             {CATEGORY_CHIPS.map((chip) => (
               <ChoiceChip
                 key={chip}
@@ -44,7 +44,7 @@ const ArticlesScreen = (): ReactElement => {
                 onPress={() => setSelectedChip(chip)}
               />
             ))}
-          </Row>
+          </ChipScroller>
         </Column>
       }
       emptyState={

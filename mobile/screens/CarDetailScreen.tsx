@@ -5,10 +5,9 @@ import CarCover from '../components/cars/CarCover'
 import ListingPanel from '../components/cars/ListingPanel'
 import ModerationActions from '../components/cars/ModerationActions'
 import PerformancePanel from '../components/cars/PerformancePanel'
-import AppText from '../components/common/AppText'
+import TextSection from '../components/cars/TextSection'
 import Card from '../components/common/Card'
 import FactTable from '../components/common/FactTable'
-import Section from '../components/common/Section'
 import HiddenNotice from '../components/garage/HiddenNotice'
 import OwnerActions from '../components/garage/OwnerActions'
 import FallbackScreen from '../components/layout/FallbackScreen'
@@ -60,11 +59,8 @@ const CarDetailScreen = ({ route }: ScreenProps<'CarDetail'>): ReactElement => {
           ['car.owner', car.owner.displayName],
         ]}
       />
-      {car.notes !== '' && (
-        <Section title={translateText('car.notes')}>
-          <AppText selectable>{car.notes}</AppText>
-        </Section>
-      )}
+      <TextSection title={translateText('car.description')} text={car.listing?.description} />
+      <TextSection title={translateText('car.notes')} text={car.notes} />
       <PerformancePanel car={car} isOwner={isOwner} />
       {!isOwner && car.listing && <BuyerTools car={car} />}
       {!isOwner && <ModerationActions car={car} />}

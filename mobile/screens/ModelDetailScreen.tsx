@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { formatNumber } from '@teledial/domain'
 import type { ReactElement } from 'react'
+import ModelPerformance from '../components/catalogue/ModelPerformance'
 import PaintPreview from '../components/catalogue/PaintPreview'
 import RelatedArticles from '../components/catalogue/RelatedArticles'
 import BulletList from '../components/common/BulletList'
@@ -50,6 +51,7 @@ const ModelDetailScreen = ({ navigation, route }: ScreenProps<'ModelDetail'>): R
       <Section title={translateText('specification.title')}>
         <FactTable facts={listSpecificationFacts(model)} />
       </Section>
+      {model.performanceRecords.length > 0 && <ModelPerformance records={model.performanceRecords} />}
       {model.notes.length > 0 && (
         <Section title={translateText('models.notes')}>
           <BulletList sentences={model.notes} />

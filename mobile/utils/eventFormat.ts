@@ -9,7 +9,7 @@ export const formatEventDates = ({ startsAt, endsAt }: ClubEvent): string => {
   const end = convertToUkTime(endsAt)
   const endDate = end.format('ddd D MMM YYYY')
   return start.format('ddd D MMM YYYY') === endDate
-    ? `${endDate}, ${start.format('HH:mm')}–${end.format('HH:mm')}`
+    ? `${endDate}\n${start.format('HH:mm')}–${end.format('HH:mm')}`
     : `${start.format('ddd D MMM')} – ${endDate}`
 }
 

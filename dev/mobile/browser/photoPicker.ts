@@ -9,6 +9,6 @@ const attachBlob = async ({ uri }: LocalPhoto): Promise<LocalPhoto> => ({
 export const browserPhotoPicker: PhotoPicker = {
   pickPhotos: async (maxCount) => {
     const selection = await nativePhotoPicker.pickPhotos(maxCount)
-    return { ...selection, photos: await Promise.all(selection.photos.map(attachBlob)) }
+    return { ...selection, photos: await Promise.all(selection.photos.slice(0, maxCount).map(attachBlob)) }
   },
 }

@@ -4,7 +4,7 @@ import path from 'node:path'
 import { createTemporaryDatabase } from '@teledial/dev-backend/databases'
 import { buildLocalEnvironment } from '@teledial/dev-backend/environment'
 import { Client } from 'pg'
-import { startNpmScript } from './support/processes'
+import { runNpmScript, startNpmScript } from './support/processes'
 
 let database
 let environment
@@ -12,10 +12,7 @@ let server
 let serverUrl
 
 beforeAll(async () => {
-  const build = await startNpmScript('build', {}).completion
-  if (build.exitCode !== 0) {
-    throw new Error(`npm run build failed:\n${build.output}`)
-  }
+  await runNpmScript('build', {})
   database = await createTemporaryDatabase()
   environment = buildLocalEnvironment({
     databaseUrl: database.url,

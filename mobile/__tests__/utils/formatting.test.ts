@@ -35,14 +35,14 @@ describe('formatMiles', () => {
 
 describe('formatEventDates', () => {
   it.each([
-    ['a winter day', '2027-01-09T09:00Z', '2027-01-09T12:00Z', 'Sat 9 Jan 2027, 09:00–12:00'],
+    ['a winter day', '2027-01-09T09:00Z', '2027-01-09T12:00Z', 'Sat 9 Jan 2027\n09:00–12:00'],
     [
       'a summer day that starts before midnight UTC',
       '2027-06-04T23:30Z',
       '2027-06-05T11:00Z',
-      'Sat 5 Jun 2027, 00:30–12:00',
+      'Sat 5 Jun 2027\n00:30–12:00',
     ],
-    ['the day the clocks go back', '2027-10-30T23:30Z', '2027-10-31T12:00Z', 'Sun 31 Oct 2027, 00:30–12:00'],
+    ['the day the clocks go back', '2027-10-30T23:30Z', '2027-10-31T12:00Z', 'Sun 31 Oct 2027\n00:30–12:00'],
     ['several days', '2027-05-07T09:00Z', '2027-05-09T15:00Z', 'Fri 7 May – Sun 9 May 2027'],
   ])('formats %s in UK time', (_description, startsAt, endsAt, expectedText) => {
     expect(formatEventDates({ startsAt, endsAt })).toBe(expectedText)

@@ -4,20 +4,14 @@ import { translateText } from '../../lang/i18n'
 import ActionButton from '../common/ActionButton'
 import AppText from '../common/AppText'
 import Card from '../common/Card'
-import Row from '../common/Row'
-import AppLogo from './AppLogo'
+import LogoHeading from './LogoHeading'
 
 /** Invites a visitor to sign in. */
 const SignInCard = (): ReactElement => {
   const navigation = useNavigation()
   return (
     <Card>
-      <Row gap="lg">
-        <AppLogo />
-        <AppText role="heading" variant="heading">
-          {translateText('me.invitation')}
-        </AppText>
-      </Row>
+      <LogoHeading title={translateText('me.invitation')} />
       <AppText color="textSecondary">{translateText('me.invitationDetail')}</AppText>
       <ActionButton label={translateText('signIn.title')} onPress={() => navigation.navigate('SignIn')} />
     </Card>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { PHOTO_ASPECT_RATIO } from '../../config/theme.config'
-import { createStylesHook } from '../../hooks/useTheme'
 import type { CarDescription } from '../../utils/carFormat'
 import CarDrawing from '../catalogue/CarDrawing'
-import RemoteImage from '../common/RemoteImage'
+import PhotoFrame from '../photos/PhotoFrame'
 
 interface CarCoverProps {
   photoUrl?: string
@@ -11,17 +11,15 @@ interface CarCoverProps {
 }
 
 /** A car's cover photo or, when it has none, its drawing in its own colour. */
-const CarCover = ({ photoUrl, description }: CarCoverProps): ReactElement => {
-  const styles = useStyles()
-  return photoUrl ? (
-    <RemoteImage uri={photoUrl} style={styles.cover} />
+const CarCover = ({ photoUrl, description }: CarCoverProps): ReactElement =>
+  photoUrl ? (
+    <PhotoFrame uri={photoUrl} />
   ) : (
-    <CarDrawing heroImageKey={description.heroImageKey} colourHex={description.colourHex} style={styles.cover} />
+    <CarDrawing heroImageKey={description.heroImageKey} colourHex={description.colourHex} style={styles.drawing} />
   )
-}
 
-const useStyles = createStylesHook((colors) => ({
-  cover: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, backgroundColor: colors.surfaceMuted },
-}))
+const styles = StyleSheet.create({
+  drawing: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO },
+})
 
 export default CarCover

@@ -46,7 +46,6 @@ const ListingPanel = ({ listing }: ListingPanelProps): ReactElement => (
     <AppText selectable color="textSecondary" isCentered>
       {formatContact(listing)}
     </AppText>
-    {listing.description !== '' && <AppText selectable>{listing.description}</AppText>}
     {listing.publishedAt !== null && (
       <Caption>{translateText('car.listedOn', { date: formatUkDate(listing.publishedAt) })}</Caption>
     )}

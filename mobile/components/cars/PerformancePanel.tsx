@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native'
 import type { CarDetail } from '@teledial/domain'
 import type { ReactElement } from 'react'
 import { translateText } from '../../lang/i18n'
-import { listPerformanceFacts } from '../../utils/modelFormat'
+import PerformanceFigures from '../catalogue/PerformanceFigures'
 import ActionButton from '../common/ActionButton'
 import AppText from '../common/AppText'
-import Caption from '../common/Caption'
 import Card from '../common/Card'
-import FactTable from '../common/FactTable'
 import Section from '../common/Section'
 
 interface PerformancePanelProps {
@@ -23,10 +21,7 @@ const PerformancePanel = ({ car, isOwner }: PerformancePanelProps): ReactElement
   return (
     <Section title={translateText('performance.title')}>
       {record ? (
-        <>
-          <FactTable facts={listPerformanceFacts(record)} />
-          <Caption>{translateText('performance.source', { market: record.market, source: record.source })}</Caption>
-        </>
+        <PerformanceFigures record={record} />
       ) : (
         <Card>
           <AppText color="textSecondary">{translateText('performance.noData')}</AppText>

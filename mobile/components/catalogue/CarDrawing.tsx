@@ -25,7 +25,7 @@ const CarDrawing = ({ heroImageKey, colourHex, style }: CarDrawingProps): ReactE
 }
 
 const useStyles = createStylesHook((colors) => ({
-  backdrop: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceMuted },
+  backdrop: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.drawingBackdrop },
   drawing: { width: '90%', aspectRatio: 4720 / 1480 },
 }))
 

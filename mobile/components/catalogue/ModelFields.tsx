@@ -63,7 +63,7 @@ const ModelFields = ({ models }: ModelFieldsProps): ReactElement => {
         control={control}
         name="year"
         label={translateText('car.year')}
-        hint={selectedModel && formatYearRange(selectedModel)}
+        hint={selectedModel && translateText('carEditor.yearHint', { years: formatYearRange(selectedModel) })}
         inputMode="numeric"
       />
       <SegmentedField

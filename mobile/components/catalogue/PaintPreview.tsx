@@ -35,7 +35,7 @@ const PaintPreview = ({ model }: PaintPreviewProps): ReactElement => {
       />
       {selectedColour && (
         <>
-          <View aria-live="polite" style={styles.caption}>
+          <View style={styles.caption}>
             <Caption>{translateText('models.colours')}</Caption>
             <Row canWrap isJustified gap="xs">
               <AppText variant="strong">{selectedColour.name}</AppText>

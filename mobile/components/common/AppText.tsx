@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native'
 import { type ColorName, TEXT_VARIANTS } from '../../config/theme.config'
 import { useTheme } from '../../hooks/useTheme'
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS
   color?: ColorName
   isCentered?: boolean
@@ -21,7 +21,7 @@ const AppText = ({ variant = 'body', color = 'text', isCentered, style, ...props
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 })
 

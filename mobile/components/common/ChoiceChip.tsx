@@ -28,7 +28,7 @@ const ChoiceChip = ({
     accessibilityLabel={accessibilityLabel}
     onPress={onPress}
     style={styles.chip}
-    textStyle={styles.text}
+    textStyle={[styles.text, icon && styles.textAfterIcon]}
   >
     {label}
   </Chip>
@@ -37,6 +37,7 @@ const ChoiceChip = ({
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', borderWidth: 1, borderRadius: MIN_TARGET_SIZE / 2 },
   text: { flexShrink: 1, marginVertical: SPACING.md },
+  textAfterIcon: { marginLeft: 2, marginRight: 14 },
 })
 
 export default ChoiceChip

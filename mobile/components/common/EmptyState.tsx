@@ -27,13 +27,18 @@ const EmptyState = ({ icon, title, message, action }: EmptyStateProps): ReactEle
       <AppText color="textSecondary" isCentered>
         {message}
       </AppText>
-      {action && <ActionButton variant="outlined" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <ActionButton variant="outlined" {...action} />
+        </View>
+      )}
     </View>
   )
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.lg },
+  action: { minWidth: 160 },
   badge: { padding: SPACING.lg, borderRadius: 32, backgroundColor: colors.primaryContainer },
 }))
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { SPACING } from '../../config/theme.config'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { LARGE_FONT_SCALE, SPACING } from '../../config/theme.config'
 import { type TextKey, translateText } from '../../lang/i18n'
 import AppText from './AppText'
 import RowGroup from './RowGroup'
@@ -12,24 +12,28 @@ interface FactTableProps {
   facts: Fact[]
 }
 
-/** A two-column table of labels and values. */
-const FactTable = ({ facts }: FactTableProps): ReactElement => (
-  <RowGroup>
-    {facts
-      .filter(([, value]) => value)
-      .map(([labelKey, value]) => (
-        <View key={labelKey} accessible style={styles.row}>
-          <AppText color="textSecondary" style={styles.label}>
-            {translateText(labelKey)}
-          </AppText>
-          <AppText style={styles.value}>{value}</AppText>
-        </View>
-      ))}
-  </RowGroup>
-)
+/** A table of labels and values, in two columns unless the text is large. */
+const FactTable = ({ facts }: FactTableProps): ReactElement => {
+  const hasColumns = useWindowDimensions().fontScale <= LARGE_FONT_SCALE
+  return (
+    <RowGroup>
+      {facts
+        .filter(([, value]) => value)
+        .map(([labelKey, value]) => (
+          <View key={labelKey} accessible style={[styles.row, hasColumns && styles.columns]}>
+            <AppText color="textSecondary" style={hasColumns && styles.label}>
+              {translateText(labelKey)}
+            </AppText>
+            <AppText style={hasColumns && styles.value}>{value}</AppText>
+          </View>
+        ))}
+    </RowGroup>
+  )
+}
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   label: { flex: 2 },
   value: { flex: 3 },
 })

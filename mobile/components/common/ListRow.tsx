@@ -62,13 +62,14 @@ const ListRow = ({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: '55%' },
 })
 
 export default ListRow

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { BORDER_RADIUS, SPACING } from '../../config/theme.config'
 import { useTheme } from '../../hooks/useTheme'
 import ActionButton, { type ActionButtonProps } from './ActionButton'
-import AppText from './AppText'
+import AnnouncedText from './AnnouncedText'
 import Icon from './Icon'
 import Row from './Row'
 
@@ -20,9 +20,9 @@ const Notice = ({ message, isError, action }: NoticeProps): ReactElement => {
     <View style={[styles.notice, { backgroundColor: isError ? colors.errorContainer : colors.primaryContainer }]}>
       <Row gap="md">
         {isError ? <Icon name="alert-circle-outline" color="error" /> : <Icon name="information-outline" />}
-        <AppText role={isError ? 'alert' : undefined} aria-live="polite" variant="caption">
+        <AnnouncedText role={isError ? 'alert' : undefined} variant="caption">
           {message}
-        </AppText>
+        </AnnouncedText>
       </Row>
       {action && <ActionButton variant="outlined" {...action} />}
     </View>

@@ -31,6 +31,7 @@ const RemoteImage = ({ uri, placeholderUri, onError, ...props }: RemoteImageProp
       source={source}
       placeholder={placeholder}
       placeholderContentFit="cover"
+      accessible={Boolean(props.alt)}
       cachePolicy="memory-disk"
       onError={(event) => {
         setHasFailed(true)

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
-import { BORDER_RADIUS, SPACING } from '../../config/theme.config'
+import { BORDER_RADIUS, SPACING, TAB_BAR_HEIGHT } from '../../config/theme.config'
 import { createStylesHook } from '../../hooks/useTheme'
 import AppText from './AppText'
 import Icon from './Icon'
 import Row from './Row'
 import Touchable from './Touchable'
-
-const TAB_BAR_CLEARANCE = 68
 
 const ToastMessage = ({ type, text1, onPress, hide }: ToastConfigParams<unknown>): ReactElement => (
   <Touchable
@@ -33,7 +31,11 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows toasts above the tab bar. */
 const ToastHost = (): ReactElement => (
-  <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE} />
+  <Toast
+    config={TOAST_CONFIG}
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACING.md}
+  />
 )
 
 const useStyles = createStylesHook((colors) => ({

@@ -14,6 +14,8 @@ import Icon from '../common/Icon'
 import Field, { type FieldProps } from './Field'
 import { useInputStyles } from './inputStyles'
 
+const SUGGESTION_HEIGHT = 48
+
 export interface Suggestion extends AutocompleteDropdownItem {
   detail?: string
   colourHex?: string
@@ -84,6 +86,8 @@ const AutocompleteInput = ({
           emptyResultText={emptyText}
           inputHeight={Math.max(CONTROL_HEIGHT - 2, 36 * fontScale)}
           inputContainerStyle={[inputStyles.outline, Boolean(fieldProps.errorMessage) && inputStyles.invalid]}
+          // Half a row shows that the list scrolls.
+          suggestionsListMaxHeight={4.5 * SUGGESTION_HEIGHT}
           suggestionsListContainerStyle={styles.suggestionList}
           textInputProps={{
             'aria-label': fieldProps.label,

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import AnnouncedText from '../common/AnnouncedText'
 import AppText from '../common/AppText'
 import Caption from '../common/Caption'
 
@@ -15,9 +16,9 @@ const Field = ({ label, hint, errorMessage, children }: FieldProps & { children:
     {Boolean(label) && <AppText variant="label">{label}</AppText>}
     {children}
     {errorMessage ? (
-      <AppText role="alert" aria-live="polite" variant="caption" color="error">
+      <AnnouncedText role="alert" variant="caption" color="error">
         {errorMessage}
-      </AppText>
+      </AnnouncedText>
     ) : (
       Boolean(hint) && <Caption>{hint}</Caption>
     )}

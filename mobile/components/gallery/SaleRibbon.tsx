@@ -1,7 +1,7 @@
 import { formatPounds } from '@teledial/domain'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { BORDER_RADIUS, SPACING } from '../../config/theme.config'
+import { BORDER_RADIUS, LARGE_FONT_SCALE, SPACING } from '../../config/theme.config'
 import { createStylesHook } from '../../hooks/useTheme'
 import { translateText } from '../../lang/i18n'
 import AppText from '../common/AppText'
@@ -15,10 +15,15 @@ const SaleRibbon = ({ priceGbp }: SaleRibbonProps): ReactElement => {
   const styles = useStyles()
   return (
     <View style={styles.ribbon}>
-      <AppText variant="strong" color="onForSale" style={[styles.text, styles.forSale]}>
+      <AppText
+        variant="strong"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        color="onForSale"
+        style={[styles.text, styles.forSale]}
+      >
         {translateText('listingStatus.active')}
       </AppText>
-      <AppText variant="strong" color="onOverlay" style={styles.text}>
+      <AppText variant="strong" maxFontSizeMultiplier={LARGE_FONT_SCALE} color="onOverlay" style={styles.text}>
         {formatPounds(priceGbp)}
       </AppText>
     </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { MAX_CAR_PHOTOS, type Model, type OwnCar } from '@teledial/domain'
 import { randomUUID } from 'expo-crypto'
 import { type ReactElement, useState } from 'react'
@@ -27,11 +28,12 @@ interface CarFormProps {
 
 /** The fields and buttons of the car editor. */
 const CarForm = ({ car, models }: CarFormProps): ReactElement => {
+  const navigation = useNavigation()
   // A new car keeps one id across retries, so that a lost response cannot duplicate it.
   const [carId] = useState(() => car?.id ?? randomUUID())
   const form = useForm({ resolver: createCarResolver(models), defaultValues: buildCarFormValues(car, models) })
   const { control, formState } = form
-  const photos = usePhotoDrafts(car?.photos)
+  const photos = usePhotoDrafts(MAX_CAR_PHOTOS, car?.photos)
   const closeScreen = useDiscardGuard(formState.isDirty || photos.isDirty)
 
   const submission = useFormSubmission(form, async (input) => {
@@ -39,7 +41,12 @@ const CarForm = ({ car, models }: CarFormProps): ReactElement => {
     showToast(translateText('carEditor.saved'))
     closeScreen()
   })
-  const deleteAction = useConfirmedAction('deleteCar', () => GarageService.deleteOwnCar(carId).then(closeScreen))
+  const deleteAction = useConfirmedAction('deleteCar', async () => {
+    await GarageService.deleteOwnCar(carId)
+    closeScreen()
+    // The previous screen may be the deleted car's detail or listing.
+    navigation.navigate('Tabs', { screen: 'Me' }, { pop: true })
+  })
 
   return (
     <FormProvider {...form}>
@@ -60,7 +67,7 @@ const CarForm = ({ car, models }: CarFormProps): ReactElement => {
         hint={translateText('carEditor.photosHint', { limit: MAX_CAR_PHOTOS })}
         errorMessage={formState.errors.photoStorageKeys?.message}
         photos={photos}
-        maxCount={MAX_CAR_PHOTOS}
+
         hasCover
       />
       <TextField control={control} name="notes" label={translateText('carEditor.notes')} multiline />
@@ -70,7 +77,12 @@ const CarForm = ({ car, models }: CarFormProps): ReactElement => {
         label={translateText('carEditor.isPublic')}
         hint={translateText('carEditor.isPublicHint')}
       />
-      <SubmitButton label={translateText('common.save')} submission={submission} isAfterLongForm />
+      <SubmitButton
+        label={translateText('common.save')}
+        submission={submission}
+        isDisabled={photos.isPicking}
+        isAfterLongForm
+      />
       {car && (
         <ActionButton
           variant="destructive"

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { formatUkDate, type Listing, type OwnCar } from '@teledial/domain'
 import type { ReactElement } from 'react'
-import { useModels } from '../../hooks/useModels'
 import { translateText } from '../../lang/i18n'
-import { describeCar } from '../../utils/carFormat'
-import AppText from '../common/AppText'
 import Caption from '../common/Caption'
 import Card from '../common/Card'
 import Notice from '../common/Notice'
-import Row from '../common/Row'
+import CarSummary from './CarSummary'
 import ListingActions from './ListingActions'
 import ListingStatusPill from './ListingStatusPill'
 
@@ -21,15 +18,11 @@ interface ListingSummaryProps {
 /** The head of the listing editor: the car, what it lacks for publishing, and its open listing's state. */
 const ListingSummary = ({ car, openListing, onClosed }: ListingSummaryProps): ReactElement => {
   const navigation = useNavigation()
-  const { title } = describeCar(car, useModels())
   const hasPhoto = car.photos.length > 0
 
   return (
     <Card>
-      <Row canWrap isJustified>
-        <AppText variant="heading">{title}</AppText>
-        {openListing && <ListingStatusPill status={openListing.status} />}
-      </Row>
+      <CarSummary car={car}>{openListing && <ListingStatusPill status={openListing.status} />}</CarSummary>
       {(!hasPhoto || !car.isPublic) && (
         <Notice
           message={translateText(hasPhoto ? 'listing.carIsPrivate' : 'listing.carHasNoPhoto')}

@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
 import type { OwnCar } from '@teledial/domain'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { SPACING } from '../../config/theme.config'
 import { useModels } from '../../hooks/useModels'
 import { translateText } from '../../lang/i18n'
 import { describeCar } from '../../utils/carFormat'
-import CarCover from '../cars/CarCover'
-import AppText from '../common/AppText'
-import Caption from '../common/Caption'
-import Column from '../common/Column'
 import Pill from '../common/Pill'
-import Row from '../common/Row'
 import RowGroup from '../common/RowGroup'
 import Touchable from '../common/Touchable'
 import DueReminderPill from '../serviceHistory/DueReminderPill'
+import CarSummary from './CarSummary'
 import ListingStatusPill from './ListingStatusPill'
 import OwnerActions from './OwnerActions'
 
@@ -25,33 +21,25 @@ interface OwnCarCardProps {
 /** One of the member's cars, with its status and actions. */
 const OwnCarCard = ({ car }: OwnCarCardProps): ReactElement => {
   const navigation = useNavigation()
-  const description = describeCar(car, useModels())
+  const { title } = describeCar(car, useModels())
 
   return (
     <RowGroup>
       <Touchable onPress={() => navigation.navigate('CarDetail', { carId: car.id })} style={styles.summary}>
-        <View style={styles.thumbnail}>
-          <CarCover photoUrl={car.photos[0]?.thumbnailUrl} description={description} />
-        </View>
-        <Column isFlexible>
-          <AppText variant="strong">{description.title}</AppText>
-          {description.summary !== '' && <Caption>{description.summary}</Caption>}
-          <Row canWrap gap="xs">
-            {car.listing && <ListingStatusPill status={car.listing.status} />}
-            {!car.isPublic && <Pill label={translateText('garage.private')} />}
-            {car.hidden && <Pill tone="warning" label={translateText('garage.hidden')} />}
-            <DueReminderPill car={car} />
-          </Row>
-        </Column>
+        <CarSummary car={car}>
+          {car.listing && <ListingStatusPill status={car.listing.status} />}
+          {!car.isPublic && <Pill label={translateText('garage.private')} />}
+          {car.hidden && <Pill tone="warning" label={translateText('garage.hidden')} />}
+          <DueReminderPill car={car} />
+        </CarSummary>
       </Touchable>
-      <OwnerActions carId={car.id} carTitle={description.title} listing={car.listing} />
+      <OwnerActions carId={car.id} carTitle={title} listing={car.listing} />
     </RowGroup>
   )
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, padding: SPACING.md },
-  thumbnail: { width: '34%', overflow: 'hidden', borderRadius: 6 },
+  summary: { padding: SPACING.md },
 })
 
 export default OwnCarCard

@@ -4,7 +4,7 @@ import { SPACING } from '../../config/theme.config'
 import { createStylesHook } from '../../hooks/useTheme'
 import { translateText } from '../../lang/i18n'
 import { useIsOffline } from '../../stores/connectionStore'
-import AppText from '../common/AppText'
+import AnnouncedText from '../common/AnnouncedText'
 
 /** The bar under the header that shows while the app is offline. */
 const OfflineBar = (): ReactElement | null => {
@@ -14,9 +14,9 @@ const OfflineBar = (): ReactElement | null => {
   }
   return (
     <View style={styles.bar}>
-      <AppText aria-live="polite" variant="label" color="onWarning" isCentered>
+      <AnnouncedText variant="label" color="onWarning" isCentered>
         {translateText('common.offline')}
-      </AppText>
+      </AnnouncedText>
     </View>
   )
 }

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import type { Photo } from '@teledial/domain'
 import { type ReactElement, useState } from 'react'
 import { FlatList, useWindowDimensions, View } from 'react-native'
-import { PHOTO_ASPECT_RATIO, SPACING } from '../../config/theme.config'
+import { SPACING } from '../../config/theme.config'
 import { createStylesHook } from '../../hooks/useTheme'
 import { translateText } from '../../lang/i18n'
 import AppText from '../common/AppText'
-import RemoteImage from '../common/RemoteImage'
 import Touchable from '../common/Touchable'
+import PhotoFrame from './PhotoFrame'
 
 interface PhotoCarouselProps {
   photos: Photo[]
@@ -22,7 +22,7 @@ const PhotoCarousel = ({ photos }: PhotoCarouselProps): ReactElement => {
   const total = photos.length
 
   return (
-    <View style={styles.carousel}>
+    <View>
       <FlatList
         horizontal
         pagingEnabled
@@ -36,8 +36,9 @@ const PhotoCarousel = ({ photos }: PhotoCarouselProps): ReactElement => {
           <Touchable
             aria-label={translateText('photos.view', { number: index + 1, total })}
             onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
+            style={{ width }}
           >
-            <RemoteImage uri={photo.mediumUrl} style={{ width, height: width / PHOTO_ASPECT_RATIO }} />
+            <PhotoFrame uri={photo.mediumUrl} />
           </Touchable>
         )}
       />
@@ -53,7 +54,6 @@ const PhotoCarousel = ({ photos }: PhotoCarouselProps): ReactElement => {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  carousel: { backgroundColor: colors.surfaceMuted },
   counter: {
     position: 'absolute',
     right: SPACING.md,

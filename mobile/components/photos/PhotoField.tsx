@@ -1,8 +1,6 @@
 import { MAX_PHOTO_MEGABYTES } from '@teledial/domain'
 import type { ReactElement } from 'react'
-import { useGateways } from '../../context/GatewayContext'
 import type { PhotoDrafts } from '../../hooks/usePhotoDrafts'
-import { useSingleMutation } from '../../hooks/useSingleMutation'
 import { translateText } from '../../lang/i18n'
 import { ignoreError } from '../../utils/errors'
 import ActionButton from '../common/ActionButton'
@@ -14,20 +12,13 @@ import PhotoTile from './PhotoTile'
 
 interface PhotoFieldProps extends FieldProps {
   photos: PhotoDrafts
-  maxCount: number
   /** Labels the first photo as the cover. */
   hasCover?: boolean
 }
 
 /** Adds, reorders and removes an editor's photos. */
-const PhotoField = ({ photos, maxCount, hasCover = false, ...fieldProps }: PhotoFieldProps): ReactElement => {
-  const { photoPicker } = useGateways()
-  const remainingCount = maxCount - photos.drafts.length
-  const picking = useSingleMutation({
-    mutationFn: () => photoPicker.pickPhotos(remainingCount),
-    onSuccess: (selection) => photos.addPhotos(selection.photos),
-  })
-  const rejection = picking.data?.rejection
+const PhotoField = ({ photos, hasCover = false, ...fieldProps }: PhotoFieldProps): ReactElement => {
+  const { rejection } = photos
   const uploadError = photos.drafts.find((draft) => draft.errorMessage)?.errorMessage
 
   return (
@@ -60,14 +51,14 @@ const PhotoField = ({ photos, maxCount, hasCover = false, ...fieldProps }: Photo
       {rejection && rejection !== 'permissionDenied' && (
         <Notice isError message={translateText(`photos.${rejection}`, { limit: MAX_PHOTO_MEGABYTES })} />
       )}
-      {remainingCount > 0 && (
+      {!photos.isFull && (
         <ActionButton
           variant="outlined"
           icon="image-plus"
           label={translateText('photos.add')}
-          isBusy={picking.isPending}
+          isBusy={photos.isPicking}
           requiresNetwork
-          onPress={picking.runMutation}
+          onPress={photos.pickPhotos}
         />
       )}
     </Field>

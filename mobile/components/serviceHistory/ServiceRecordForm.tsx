@@ -52,7 +52,7 @@ const ServiceRecordForm = ({ carId, record }: ServiceRecordFormProps): ReactElem
   const [recordId] = useState(() => record?.id ?? randomUUID())
   const form = useForm({ resolver: zodResolver(serviceRecordFormSchema), defaultValues: buildFormValues(record) })
   const { control, formState } = form
-  const receipts = usePhotoDrafts(record?.receipts)
+  const receipts = usePhotoDrafts(MAX_RECEIPT_PHOTOS, record?.receipts)
   const closeScreen = useDiscardGuard(formState.isDirty || receipts.isDirty)
 
   const submission = useFormSubmission(form, async (input) => {
@@ -89,9 +89,13 @@ const ServiceRecordForm = ({ carId, record }: ServiceRecordFormProps): ReactElem
         hint={translateText('recordEditor.receiptsHint', { limit: MAX_RECEIPT_PHOTOS })}
         errorMessage={formState.errors.receiptStorageKeys?.message}
         photos={receipts}
-        maxCount={MAX_RECEIPT_PHOTOS}
       />
-      <SubmitButton label={translateText('common.save')} submission={submission} isAfterLongForm />
+      <SubmitButton
+        label={translateText('common.save')}
+        submission={submission}
+        isDisabled={receipts.isPicking}
+        isAfterLongForm
+      />
       {record && (
         <ActionButton
           variant="destructive"

@@ -11,8 +11,9 @@ export const account = {
   },
   signIn: {
     title: 'Sign in',
-    introduction:
-      'We’ll e-mail you a six-digit code, so there is no password. New here? The same code makes your account.',
+    heading: 'Sign in or join',
+    codeHeading: 'Check your inbox',
+    introduction: 'There is no password. We send you a six-digit code, which also makes your account if you’re new.',
     email: 'E-mail address',
     emailHint: 'Other members never see it.',
     sendCode: 'Send code',
@@ -54,7 +55,7 @@ export const account = {
     neverUsed: 'Not used yet',
     remove: 'Remove',
     empty: 'No passkeys yet',
-    emptyHint: 'A passkey signs you in with your face, fingerprint or screen lock instead of an e-mail code.',
+    emptyHint: 'A passkey signs you in with your face, fingerprint or screen lock, with no code to wait for.',
     unsupported: 'This phone can’t make passkeys.',
     noneOnDevice: 'This phone has no Teledial passkey. Sign in with an e-mail code instead.',
     alreadyOnDevice: 'This phone already has a passkey for your account.',

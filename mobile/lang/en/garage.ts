@@ -16,6 +16,7 @@ export const garage = {
   carEditor: {
     editTitle: 'Edit car',
     modelPlaceholder: 'Choose a model',
+    yearHint: '%{years} for this model.',
     colour: 'Colour (optional)',
     colourPlaceholder: 'Choose or type a colour',
     ownColour: 'We’ll keep what you type',

@@ -42,3 +42,11 @@ export const startNpmScript = (scriptName, variables) => {
 
   return { completion, waitForOutput, interruptScript }
 }
+
+/** Runs a root npm script to its end, and throws if it fails. */
+export const runNpmScript = async (scriptName, variables) => {
+  const { exitCode, output } = await startNpmScript(scriptName, variables).completion
+  if (exitCode !== 0) {
+    throw new Error(`npm run ${scriptName} failed with exitCode=${exitCode}:\n${output}`)
+  }
+}
