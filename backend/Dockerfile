@@ -18,10 +18,12 @@ COPY backend/migrations backend/migrations
 COPY backend/views backend/views
 COPY --from=build /app/backend/dist backend/dist
 
+# sharp recommends this limit, which stops glibc from fragmenting memory across its threads.
+ENV MALLOC_ARENA_MAX=2
 ENV NODE_ENV=production HOST=0.0.0.0 MEDIA_DIRECTORY=/var/lib/teledial
 RUN install --directory --owner node --group node "$MEDIA_DIRECTORY"
 USER node
 EXPOSE 4928
 HEALTHCHECK --start-period=30s \
   CMD ["node", "--eval", "fetch('http://127.0.0.1:4928/api/health').then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "backend/dist/index.js"]
+CMD ["node", "--heap-growing-percent=50", "backend/dist/index.js"]

@@ -23,6 +23,8 @@ export const startSmtpServer = async (onMessage: (message: MailMessage) => void)
       }, callback)
     },
   })
+  // A client that is killed during a delivery would otherwise end this process.
+  smtpServer.on('error', () => undefined)
   const listener = smtpServer.listen(0, '127.0.0.1')
   await once(listener, 'listening')
 
