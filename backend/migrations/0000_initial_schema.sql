@@ -70,6 +70,7 @@ CREATE TABLE "cars" (
 	"notes" text DEFAULT '' NOT NULL,
 	"is_public" boolean NOT NULL,
 	"hidden" boolean DEFAULT false NOT NULL,
+	"listed_price_gbp" integer,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "cars_single_colour" CHECK ("cars"."colour_id" is null or "cars"."colour_text" is null),
@@ -351,6 +352,7 @@ CREATE INDEX "cars_owner_id_index" ON "cars" USING btree ("owner_id");--> statem
 CREATE INDEX "cars_gallery_index" ON "cars" USING btree ("created_at","id") WHERE "cars"."is_public" and not "cars"."hidden";--> statement-breakpoint
 CREATE INDEX "cars_gallery_model_index" ON "cars" USING btree ("model_id","created_at","id") WHERE "cars"."is_public" and not "cars"."hidden";--> statement-breakpoint
 CREATE INDEX "cars_gallery_year_index" ON "cars" USING btree ("year","created_at","id") WHERE "cars"."is_public" and not "cars"."hidden";--> statement-breakpoint
+CREATE INDEX "cars_gallery_sale_index" ON "cars" USING btree ("created_at","id","model_id","year","transmission","listed_price_gbp") WHERE "cars"."is_public" and not "cars"."hidden" and "cars"."listed_price_gbp" is not null;--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_one_open_per_car" ON "listings" USING btree ("car_id") WHERE "listings"."status" in ('draft', 'active');--> statement-breakpoint
 CREATE INDEX "listings_car_id_created_at_index" ON "listings" USING btree ("car_id","created_at");--> statement-breakpoint

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { eq } from 'drizzle-orm'
 import { cars } from '../../src/models/Car'
+import { listings } from '../../src/models/Listing'
 import { performanceRecords } from '../../src/models/PerformanceRecord'
 import { insertRow } from '../support/database'
 import {
@@ -111,6 +113,23 @@ describe('the gallery filters', () => {
     const [listing] = await Promise.all([createActiveListing(), createActiveListing({ priceGbp: 25001 }), createCar()])
 
     expect(await fetchCarIds({ maxPriceGbp: 25000 })).toEqual([listing.carId])
+  })
+
+  it('follow a price that an editor changes in the console', async () => {
+    const listing = await createActiveListing()
+
+    await context.db.update(listings).set({ priceGbp: 19000 })
+
+    expect(await fetchCarIds({ maxPriceGbp: 20000 })).toEqual([listing.carId])
+  })
+
+  it('keep a car for sale when its earlier listing is deleted', async () => {
+    const { carId } = await createActiveListing()
+    await insertRow(listings, { ...LISTING_INPUT, carId, status: 'sold' })
+
+    await context.db.delete(listings).where(eq(listings.status, 'sold'))
+
+    expect(await fetchCarIds({ forSale: true })).toEqual([carId])
   })
 
   it('combine', async () => {

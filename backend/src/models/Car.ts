@@ -26,6 +26,8 @@ export const cars = pgTable(
     notes: text().notNull().default(''),
     isPublic: boolean().notNull(),
     hidden: boolean().notNull().default(false),
+    /** The active listing's price. A trigger copies it here, so that one index serves the gallery's sale filters. */
+    listedPriceGbp: integer(),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull().defaultNow(),
     updatedAt: timestamp(TIMESTAMP_OPTIONS).notNull().defaultNow(),
   },
@@ -45,6 +47,9 @@ export const cars = pgTable(
       index('cars_gallery_index').on(table.createdAt, table.id).where(isInGallery),
       index('cars_gallery_model_index').on(table.modelId, table.createdAt, table.id).where(isInGallery),
       index('cars_gallery_year_index').on(table.year, table.createdAt, table.id).where(isInGallery),
+      index('cars_gallery_sale_index')
+        .on(table.createdAt, table.id, table.modelId, table.year, table.transmission, table.listedPriceGbp)
+        .where(sql`${isInGallery} and ${table.listedPriceGbp} is not null`),
     ]
   },
 )

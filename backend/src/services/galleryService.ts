@@ -18,6 +18,9 @@ interface GalleryRow {
   car: Omit<GalleryCar, 'coverPhoto'> & { coverPhoto: StoredPhoto | null }
 }
 
+// The copied price selects the index; the joined listing also excludes one that is overdue.
+const isForSale = sql`${isNotNull(cars.listedPriceGbp)} and ${isNotNull(listings.priceGbp)}`
+
 /** The condition that each request parameter adds when it is set. */
 const CONDITIONS = {
   viewerId: isOwnerNotBlockedBy(sql.placeholder('viewerId')),
@@ -25,8 +28,8 @@ const CONDITIONS = {
   modelId: eq(cars.modelId, sql.placeholder('modelId')),
   year: eq(cars.year, sql.placeholder('year')),
   transmission: eq(cars.transmission, sql.placeholder('transmission')),
-  forSale: isNotNull(listings.priceGbp),
-  maxPriceGbp: lte(listings.priceGbp, sql.placeholder('maxPriceGbp')),
+  forSale: isForSale,
+  maxPriceGbp: sql`${isForSale} and ${lte(cars.listedPriceGbp, sql.placeholder('maxPriceGbp'))}`,
 } satisfies Record<keyof GalleryFilters | 'viewerId' | 'cursorId', SQL>
 
 const PARAMETER_NAMES = Object.keys(CONDITIONS) as (keyof typeof CONDITIONS)[]
@@ -38,7 +41,7 @@ const CAR_JSON = buildJsonObject({
     select ${buildJsonObject(CAR_PHOTO_COLUMNS)}
     from ${carPhotos} where ${eq(carPhotos.carId, cars.id)} and ${carPhotos.position} = 0
   )`,
-  listing: sql`case when ${CONDITIONS.forSale} then ${buildJsonObject({ priceGbp: listings.priceGbp })} end`,
+  listing: sql`case when ${isForSale} then ${buildJsonObject({ priceGbp: listings.priceGbp })} end`,
 })
 
 // Drizzle's limit() binds its value, which makes PostgreSQL plan a prepared statement again for each call.

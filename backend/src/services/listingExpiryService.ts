@@ -7,10 +7,11 @@ import { cars } from '../models/Car'
 import { listings } from '../models/Listing'
 import { models } from '../models/Model'
 import { profiles } from '../models/Profile'
+import { runTransaction } from '../utils/database'
 import { deliverOnce } from '../utils/deliverOnce'
 import { addToNow } from '../utils/sqlTime'
 import { isCarVisible } from './carVisibility'
-import { isActiveListingOfCar, isListingOverdue } from './listingQueries'
+import { isActiveListingOfCar, isListingOverdue, withdrawOverdueListing } from './listingQueries'
 
 const REMINDER_LEAD_DAYS = 7
 
@@ -21,7 +22,13 @@ const isReminderDue = and(
 
 /** Changes every active listing past its `endsAt` to withdrawn. */
 export const expireListings = async ({ db }: AppContext): Promise<void> => {
-  await db.update(listings).set({ status: 'withdrawn' }).where(isListingOverdue)
+  const overdueListings = await db.select({ carId: listings.carId }).from(listings).where(isListingOverdue)
+  for (const { carId } of overdueListings) {
+    await runTransaction(db, async (tx) => {
+      await tx.select({ id: cars.id }).from(cars).where(eq(cars.id, carId)).for('update')
+      await withdrawOverdueListing(tx, carId)
+    })
+  }
 }
 
 /** Mails each seller whose listing ends within a week, once per listing lifetime. */

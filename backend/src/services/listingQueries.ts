@@ -66,3 +66,11 @@ export const updateListingRow = async (
   const rows = await tx.update(listings).set(changes).where(eq(listings.id, listingId)).returning(LISTING_COLUMNS)
   return serializeListing(requireFirstRow(rows))
 }
+
+/** Changes the active listing of a locked car to withdrawn if it is past its `endsAt`. */
+export const withdrawOverdueListing = async (tx: Transaction, carId: string): Promise<void> => {
+  await tx
+    .update(listings)
+    .set({ status: 'withdrawn' })
+    .where(and(eq(listings.carId, carId), isListingOverdue))
+}

@@ -11,11 +11,11 @@ import { addToNow, NOW } from '../utils/sqlTime'
 import { lockCar, matchOwnCar } from './carQueries'
 import {
   assertCanTransition,
-  isListingOverdue,
   LISTING_COLUMNS,
   lockListing,
   serializeListing,
   updateListingRow,
+  withdrawOverdueListing,
 } from './listingQueries'
 import * as rateLimitService from './rateLimitService'
 
@@ -50,10 +50,7 @@ export const createListing = (
     await lockCar(tx, matchOwnCar(ownerId, carId))
     await assertCarHasNoHiddenListing(context, tx, carId)
     // An overdue listing would otherwise hold the unique index until the expiry job runs.
-    await tx
-      .update(listings)
-      .set({ status: 'withdrawn' })
-      .where(and(eq(listings.carId, carId), isListingOverdue))
+    await withdrawOverdueListing(tx, carId)
 
     const existingListings = await tx
       .select({ status: listings.status })

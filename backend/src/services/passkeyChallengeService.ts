@@ -13,6 +13,8 @@ import * as profileService from './profileService'
 import * as rateLimitService from './rateLimitService'
 
 const CHALLENGE_LIFETIME_MINUTES = 5
+// ES256 and RS256, which every platform authenticator supports.
+const COSE_ALGORITHM_IDS = [-7, -257]
 
 interface VerificationOptions {
   expectedChallenge: (challenge: string) => Promise<boolean>
@@ -58,6 +60,7 @@ export const createRegistrationOptions = async (
     userID: getUserHandle(authUserId),
     userName: profile.email,
     userDisplayName: profile.displayName ?? profile.email,
+    supportedAlgorithmIDs: COSE_ALGORITHM_IDS,
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
     excludeCredentials: await context.db
       .select({ id: passkeys.credentialId })

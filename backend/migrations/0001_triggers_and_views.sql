@@ -1,3 +1,16 @@
+-- Keeps cars.listed_price_gbp equal to the price of the car's active listing, also after a change in the console.
+CREATE FUNCTION copy_listed_price() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE cars
+  SET listed_price_gbp = (SELECT price_gbp FROM listings WHERE car_id = cars.id AND status = 'active')
+  WHERE id IN (OLD.car_id, NEW.car_id);
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER listings_copy_price AFTER INSERT OR DELETE OR UPDATE OF car_id, status, price_gbp ON listings
+FOR EACH ROW EXECUTE FUNCTION copy_listed_price();
+--> statement-breakpoint
 -- A check constraint cannot read another table, so triggers keep each car's year inside its model's years.
 CREATE FUNCTION check_car_year() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
