@@ -4,7 +4,7 @@ import { Client, escapeIdentifier } from 'pg'
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/teledial_dev'
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string
   dropDatabase: () => Promise<void>
 }

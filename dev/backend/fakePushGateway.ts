@@ -3,7 +3,7 @@ import type { PushGateway } from '@teledial/backend/src/gateways/pushGateway'
 import type { StoredPushMessage } from '@teledial/domain'
 import { Router } from 'express'
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Serves `POST /dev/push/:token`, which removes and returns that token's messages. */
   router: Router
 }

@@ -4,7 +4,7 @@ import type { MailMessage } from '@teledial/backend/src/gateways/mailGateway'
 import { simpleParser } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
 
-export interface LocalSmtpServer {
+interface LocalSmtpServer {
   url: string
   stop: () => Promise<void>
 }

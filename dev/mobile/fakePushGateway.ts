@@ -6,7 +6,7 @@ import axios from 'axios'
 
 const POLL_INTERVAL_MS = 1000
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Delivers `message` to the app as if the server had sent it. */
   emitMessage: PushListener
 }

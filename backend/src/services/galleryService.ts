@@ -18,8 +18,11 @@ interface GalleryRow {
   car: Omit<GalleryCar, 'coverPhoto'> & { coverPhoto: StoredPhoto | null }
 }
 
-// The copied price selects the index; the joined listing also excludes one that is overdue.
-const isForSale = sql`${isNotNull(cars.listedPriceGbp)} and ${isNotNull(listings.priceGbp)}`
+// As a join, this would make PostgreSQL underestimate the matches and sort them all instead of stopping after a page.
+const ACTIVE_LISTING_ID = sql`(select ${listings.id} from ${listings} where ${isActiveListingOfCar})`
+
+// The copied price selects the index, but stays set while an overdue listing awaits the expiry job.
+const isForSale = sql`${isNotNull(cars.listedPriceGbp)} and ${isNotNull(ACTIVE_LISTING_ID)}`
 
 /** The condition that each request parameter adds when it is set. */
 const CONDITIONS = {
@@ -29,7 +32,7 @@ const CONDITIONS = {
   year: eq(cars.year, sql.placeholder('year')),
   transmission: eq(cars.transmission, sql.placeholder('transmission')),
   forSale: isForSale,
-  maxPriceGbp: sql`${isForSale} and ${lte(cars.listedPriceGbp, sql.placeholder('maxPriceGbp'))}`,
+  maxPriceGbp: lte(cars.listedPriceGbp, sql.placeholder('maxPriceGbp')),
 } satisfies Record<keyof GalleryFilters | 'viewerId' | 'cursorId', SQL>
 
 const PARAMETER_NAMES = Object.keys(CONDITIONS) as (keyof typeof CONDITIONS)[]
@@ -41,13 +44,13 @@ const CAR_JSON = buildJsonObject({
     select ${buildJsonObject(CAR_PHOTO_COLUMNS)}
     from ${carPhotos} where ${eq(carPhotos.carId, cars.id)} and ${carPhotos.position} = 0
   )`,
-  listing: sql`case when ${isForSale} then ${buildJsonObject({ priceGbp: listings.priceGbp })} end`,
+  listing: sql`case when ${isForSale} then ${buildJsonObject({ priceGbp: cars.listedPriceGbp })} end`,
 })
 
-// Drizzle's limit() binds its value, which makes PostgreSQL plan a prepared statement again for each call.
+// Drizzle's limit() binds its value, and a reusable plan must know that only one page is needed.
 const selectPageRows = (conditions: SQL[]): SQL => sql`
   select ${cars.createdAt} as "createdAt", ${CAR_JSON} as car
-  from ${cars} left join ${listings} on ${isActiveListingOfCar}
+  from ${cars}
   where ${and(isCarVisible, ...conditions)}
   order by ${desc(cars.createdAt)}, ${desc(cars.id)}
   limit ${sql.raw(String(GALLERY_PAGE_SIZE + 1))}`
@@ -58,7 +61,8 @@ export const getGalleryPage = async (
   viewerId: string | null,
   { cursor, ...filters }: GalleryFilters & { cursor?: GalleryCursor },
 ): Promise<GalleryPage> => {
-  const parameters = { ...filters, viewerId, cursorId: cursor?.id, cursorTime: cursor?.createdAt }
+  const forSale = filters.forSale || filters.maxPriceGbp !== undefined
+  const parameters = { ...filters, forSale, viewerId, cursorId: cursor?.id, cursorTime: cursor?.createdAt }
   const setNames = PARAMETER_NAMES.filter((name) => parameters[name])
 
   // One statement per combination of parameters, named by their indexes because a name is limited to 63 characters.

@@ -2,7 +2,7 @@ import type { ErrorBody, TranslationValues } from '@teledial/domain'
 import type { en } from '../lang/en'
 import { translateText } from '../lang/i18n'
 
-export type ErrorCode = keyof typeof en.errors
+type ErrorCode = keyof typeof en.errors
 
 interface HttpErrorOptions extends ErrorOptions {
   /** Values for the placeholders in the code's message. */

@@ -5,7 +5,7 @@ import type { QueryExecutor } from './database'
 import { NOW } from './sqlTime'
 
 /** The jobs that code enqueues; the others run only on their schedule. */
-export type QueuedJobName = 'syncArticles' | 'notifyNewListings' | 'mailNewReports' | 'deletePhotoFiles'
+type QueuedJobName = 'syncArticles' | 'notifyNewListings' | 'mailNewReports' | 'deletePhotoFiles'
 
 /** Adds a job to the queue. Inside a transaction, the job exists only if the transaction commits. */
 export const enqueueJob = async (

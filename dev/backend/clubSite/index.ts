@@ -49,9 +49,9 @@ export const startFakeClubSite = async ({
   const url = publicUrl ?? `http://${host}:${(httpServer.address() as AddressInfo).port}`
   app.locals.siteUrl = url
 
-  const stop = async (): Promise<void> => {
+  const stopSite = async (): Promise<void> => {
     httpServer.close().closeAllConnections()
     await once(httpServer, 'close')
   }
-  return { url, token, stop }
+  return { url, token, stop: stopSite }
 }
