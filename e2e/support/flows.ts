@@ -1,6 +1,6 @@
 import { launchApp } from './app'
 import { readMailedCode } from './backend'
-import { CAR_TITLE } from './factories'
+import { CAR_TITLE, createMember } from './factories'
 import { chooseOption, enterText, openTab, pressButton, pressControl } from './interactions'
 
 export const OFFLINE_BAR_TEXT = 'Offline — showing saved content'
@@ -68,4 +68,12 @@ export const startViewing = async (gearboxName) => {
   await enterText('Model year', '1989')
   await pressControl('radio', gearboxName)
   await pressButton('Open checklist')
+}
+
+/** Launches the app as a new member, whom it returns, with a new car's required fields filled in. */
+export const launchWithNewCarForm = async () => {
+  const member = await createMember()
+  await launchAtTab('Me', { member })
+  await fillNewCar()
+  return member
 }

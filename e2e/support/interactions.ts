@@ -70,7 +70,7 @@ export const pullToRefresh = async () => {
 }
 
 /** Lays out the current list's mounted rows and scrolls to the last of them. */
-export const scrollDown = async () => {
+const scrollDown = async () => {
   const [list] = listNativeViews('RCTScrollView')
   const cells = list.findAll(({ props }) => 'onCellLayout' in props)
   const contentSize = { ...VIEWPORT, height: (cells.at(-1).props.index + 1) * ROW_HEIGHT }

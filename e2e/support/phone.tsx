@@ -9,7 +9,7 @@ import { createLocalPhoto } from './factories'
 /** The state of the phone, which outlives a launch of the app. Each test starts with a new one. */
 export let phone
 
-const subscribe = (eventName, listener) => {
+const addPhoneListener = (eventName, listener) => {
   const { events } = phone
   events.on(eventName, listener)
   return () => void events.off(eventName, listener)
@@ -29,7 +29,7 @@ const createDeviceGateways = (): DeviceGateways => ({
       if (phone.launchNotification) {
         listener(phone.launchNotification.data)
       }
-      return subscribe('notificationTap', listener)
+      return addPhoneListener('notificationTap', listener)
     },
   },
   // By default the user cancels each prompt.
@@ -66,11 +66,11 @@ export const resetPhone = () => {
     launchNotification: null,
   }
   AppState.addEventListener.mockImplementation((type, listener) => ({
-    remove: subscribe(`appState:${type}`, listener),
+    remove: addPhoneListener(`appState:${type}`, listener),
   }))
   NetInfo.addEventListener.mockImplementation((listener) => {
     listener({ isConnected: phone.isConnected })
-    return subscribe('connection', listener)
+    return addPhoneListener('connection', listener)
   })
 }
 

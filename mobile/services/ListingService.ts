@@ -4,7 +4,7 @@ import { apiClient } from './apiClient'
 import * as GarageService from './GarageService'
 import { invalidatePublicCars, queryClient, updateCachedData } from './queryClient'
 
-export type ListingAction = 'publish' | 'mark-sold' | 'withdraw' | 'renew'
+type ListingAction = 'publish' | 'mark-sold' | 'withdraw' | 'renew'
 
 const cacheListingResponse = async (request: Promise<AxiosResponse<Listing>>): Promise<Listing> => {
   try {

@@ -16,7 +16,7 @@ import { useInputStyles } from './inputStyles'
 
 const SUGGESTION_HEIGHT = 48
 
-export interface Suggestion extends AutocompleteDropdownItem {
+interface Suggestion extends AutocompleteDropdownItem {
   detail?: string
   colourHex?: string
 }

@@ -21,7 +21,7 @@ describe('calculateDueItems', () => {
   it('ignores records of other work', () => {
     const item = calculateBeltItem([createRecord({ workTypes: ['waterPump'] })])
 
-    expect(item).toMatchObject({ status: 'noRecord', lastDate: null, dueDate: null, dueMileage: null })
+    expect(item).toMatchObject({ status: 'noRecord', dueDate: null, dueMileage: null })
   })
 
   it.each([
@@ -83,7 +83,7 @@ describe('calculateDueItems', () => {
   it('uses the latest record of an unsorted history', () => {
     const records = ['2019-03-01', '2025-03-01', '2022-03-01'].map((serviceDate) => createRecord({ serviceDate }))
 
-    expect(calculateBeltItem(Object.freeze(records)).lastDate).toBe('2025-03-01')
+    expect(calculateBeltItem(Object.freeze(records)).dueDate).toBe('2029-03-01')
   })
 
   it('uses the highest mileage among records of one date', () => {

@@ -3,7 +3,7 @@ import type { Transmission } from './catalogue'
 import type { ServiceRecord } from './serviceRecord'
 import { ISO_DATE_FORMAT } from './ukTime'
 
-export type DueWorkType = 'timingBelt' | 'oilChange' | 'brakeFluid' | 'flexPlateCheck' | 'mot'
+type DueWorkType = 'timingBelt' | 'oilChange' | 'brakeFluid' | 'flexPlateCheck' | 'mot'
 export type DueStatus = 'noRecord' | 'ok' | 'dueSoon' | 'overdue'
 
 export interface DueItem {
@@ -11,7 +11,6 @@ export interface DueItem {
   status: DueStatus
   intervalYears: number
   intervalMiles: number | null
-  lastDate: string | null
   dueDate: string | null
   /** Null when the work has no mileage interval, or its latest record has no mileage. */
   dueMileage: number | null
@@ -20,8 +19,8 @@ export interface DueItem {
 type ServiceInterval = Pick<DueItem, 'workType' | 'intervalYears' | 'intervalMiles'>
 type WorkRecord = Pick<ServiceRecord, 'serviceDate' | 'workTypes' | 'mileage'>
 
-export const DUE_SOON_DAYS = 30
-export const DUE_SOON_MILES = 1000
+const DUE_SOON_DAYS = 30
+const DUE_SOON_MILES = 1000
 
 const SERVICE_INTERVALS: ServiceInterval[] = [
   { workType: 'timingBelt', intervalYears: 4, intervalMiles: 60_000 },
@@ -47,7 +46,7 @@ const calculateDueItem = (
   current: { date: string; mileage: number },
 ): DueItem => {
   if (!lastRecord) {
-    return { ...interval, status: 'noRecord', lastDate: null, dueDate: null, dueMileage: null }
+    return { ...interval, status: 'noRecord', dueDate: null, dueMileage: null }
   }
 
   const { serviceDate, mileage } = lastRecord
@@ -59,7 +58,6 @@ const calculateDueItem = (
   return {
     ...interval,
     status: getDueStatus(remainingDays, remainingMiles),
-    lastDate: serviceDate,
     dueDate: dueDate.format(ISO_DATE_FORMAT),
     dueMileage,
   }

@@ -9,7 +9,7 @@ export interface ViewedCar {
   transmission: Transmission | null
 }
 
-export interface ChecklistItem {
+interface ChecklistItem {
   /** Phones store answers under this id, so it must never change or be reused. */
   id: string
   /** What to check, phrased so that "Pass" is the good answer. */
