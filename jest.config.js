@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os')
 const path = require('node:path')
 
 const PLATFORMS = ['ios', 'android']
@@ -51,6 +52,8 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/support/nativeModules.ts', '<rootDir>/support/lifecycle.ts'],
     }),
   ],
+  // Each worker also runs servers and holds database connections.
+  maxWorkers: Math.min(availableParallelism(), 3),
   testTimeout: 30_000,
   // A worker's memory grows with each test file that loads the whole app, so a large worker is restarted.
   workerIdleMemoryLimit: '700MB',

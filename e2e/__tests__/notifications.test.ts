@@ -173,3 +173,14 @@ describe('the toggles', () => {
     expect(await screen.findByText(PERMISSION_HINT)).toBeOnTheScreen()
   })
 })
+
+describe('a message that the fake gateway emits', () => {
+  it('is shown as a notification', async () => {
+    const push = jest.requireActual('@teledial/dev-mobile/fakePushGateway').createFakePushGateway('fixed-token')
+    await launchApp({ member: await createMember({ notifyEvents: true }), loadGateways: () => ({ push }) })
+
+    await push.emitMessage({ title: 'New event' })
+
+    expect(phone.notifications).toEqual([{ title: 'New event' }])
+  })
+})

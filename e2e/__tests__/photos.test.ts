@@ -3,15 +3,18 @@ import { Linking } from 'react-native'
 import { createCar, fetchOwnCars } from '../support/factories'
 import { launchAtCarAction, launchWithNewCarForm, UNREACHABLE_MESSAGE } from '../support/flows'
 import { pressButton } from '../support/interactions'
-import { clearFault, dropRequests } from '../support/network'
+import { clearFault, dropRequests, refuseRequests, UNAVAILABLE_MESSAGE } from '../support/network'
 import { phone } from '../support/phone'
 
 describe('photos', () => {
-  it('keeps the form after a failed upload, and uploads again on retry', async () => {
+  it.each([
+    ['a lost connection', dropRequests, UNREACHABLE_MESSAGE],
+    ['a 503', refuseRequests, UNAVAILABLE_MESSAGE],
+  ])('keeps the form after %s, and uploads again on retry', async (_faultName, injectFault, expectedMessage) => {
     const member = await launchWithNewCarForm()
-    dropRequests(/photos/)
+    injectFault(/photos/)
     await pressButton('Add photos')
-    expect(screen.getByRole('alert', { name: UNREACHABLE_MESSAGE })).toBeOnTheScreen()
+    expect(screen.getByRole('alert', { name: expectedMessage })).toBeOnTheScreen()
 
     clearFault()
     await pressButton('Retry upload')

@@ -56,6 +56,14 @@ export const dropResponse = createFaultInjector(async (req, res) => {
   res.destroy()
 })
 
+export const UNAVAILABLE_MESSAGE = 'Sample outage. Try again in a moment.'
+
+/** Answers each matching request as the backend does when its mail server or photo storage is unavailable. */
+export const refuseRequests = createFaultInjector(async (req, res) => {
+  await buffer(req)
+  res.writeHead(503).end(JSON.stringify({ code: 'SERVICE_UNAVAILABLE', message: UNAVAILABLE_MESSAGE }))
+})
+
 /** Leaves each matching request unanswered. */
 export const stallRequests = createFaultInjector(async () => undefined)
 

@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: CONTROL_HEIGHT,
