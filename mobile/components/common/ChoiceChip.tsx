@@ -37,7 +37,7 @@ const ChoiceChip = ({
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', borderWidth: 1, borderRadius: MIN_TARGET_SIZE / 2 },
   text: { flexShrink: 1, marginVertical: SPACING.md },
-  textAfterIcon: { marginLeft: 2, marginRight: 14 },
+  textAfterIcon: { marginLeft: 5, marginRight: 14 },
 })
 
 export default ChoiceChip
