@@ -53,13 +53,13 @@ TaskManager.defineTask(BACKGROUND_TASK_NAME, () =>
 
 /** Resolves to null when APNs refuses. The timeout is needed because iOS gives no answer while APNs is unreachable. */
 const requestApnsToken = (): Promise<string | null> =>
-  Promise.race([
-    Notifications.getDevicePushTokenAsync().then(
-      ({ data }) => data,
-      () => null,
-    ),
-    new Promise<null>((resolve) => setTimeout(() => resolve(null), APNS_TIMEOUT_MS)),
-  ])
+  new Promise((resolve) => {
+    const timeout = setTimeout(() => resolve(null), APNS_TIMEOUT_MS)
+    Notifications.getDevicePushTokenAsync()
+      .finally(() => clearTimeout(timeout))
+      .then(({ data }) => resolve(data))
+      .catch(() => resolve(null))
+  })
 
 /** Polling works with any unique token. Android has no device token without Firebase. */
 const createPushToken = async (): Promise<string> => {
